@@ -1,0 +1,1 @@
+export { generateFaithfulOutput, type FaithfulOutput, type PipelineResult } from './pipeline.js';

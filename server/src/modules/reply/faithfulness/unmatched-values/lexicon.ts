@@ -1,0 +1,31 @@
+import { LRUCache } from 'lru-cache';
+import { listKeywords } from '../keywords/index.js';
+import { parseLocale } from '../language.js';
+import { listCalendarNames } from './calendar-names.js';
+import { createPhraseIndex, type PhraseIndex } from './phrase-index.js';
+
+/** The phrases of one language that need evidence. */
+export interface Lexicon {
+  /** Calendar names, number words and deadline words. */
+  facts: PhraseIndex;
+  /** Apologies, feelings and promises. */
+  statements: PhraseIndex;
+}
+
+// Building a lexicon takes milliseconds. The cache is bounded because the model chooses the key.
+const lexiconCache = new LRUCache<string, Lexicon>({ max: 100, memoMethod: createLexicon });
+
+export function getLexicon(languageTag: string): Lexicon {
+  return lexiconCache.memo(languageTag);
+}
+
+function createLexicon(languageTag: string): Lexicon {
+  const locale = parseLocale(languageTag);
+  return {
+    facts: createPhraseIndex([
+      ...listCalendarNames(locale),
+      ...listKeywords(locale.language, ['numbers', 'deadlines']),
+    ]),
+    statements: createPhraseIndex(listKeywords(locale.language, ['apologies', 'feelings', 'promises'])),
+  };
+}
