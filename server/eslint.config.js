@@ -16,6 +16,10 @@ export default defineConfig(
     },
   },
   {
+    files: ['public/*.js'],
+    languageOptions: { globals: { document: 'readonly', navigator: 'readonly', setTimeout: 'readonly' } },
+  },
+  {
     files: ['**/*.ts'],
     ignores: TEST_FILES,
     rules: {

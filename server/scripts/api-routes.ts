@@ -16,8 +16,8 @@ import {
 import { replyRequestSchema, replyResponseSchema } from '../src/modules/reply/reply.schemas.js';
 import { tokenRequestSchema, tokenResponseSchema } from '../src/modules/session/session.schemas.js';
 import {
+  transcriptionFieldsSchema,
   transcriptionResponseSchema,
-  vocabularySchema,
 } from '../src/modules/transcription/transcription.schemas.js';
 
 type Responses = RouteConfig['responses'];
@@ -83,7 +83,7 @@ export const API_ROUTES: RouteConfig[] = [
     request: { body: describeBody(tokenRequestSchema) },
     responses: {
       200: describeResponse('The new session.', tokenResponseSchema),
-      ...describeErrors('invalid_request', 'unauthorized', 'rate_limited'),
+      ...describeErrors('invalid_request', 'rate_limited'),
     },
   },
   {
@@ -126,7 +126,7 @@ export const API_ROUTES: RouteConfig[] = [
     security: SESSION_SECURITY,
     request: {
       body: describeBody(
-        z.object({ audio: z.string().meta({ format: 'binary' }), vocabulary: vocabularySchema.optional() }),
+        transcriptionFieldsSchema.partial().extend({ audio: z.string().meta({ format: 'binary' }) }),
         'multipart/form-data',
       ),
     },

@@ -1,6 +1,10 @@
 import { writeFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
 import { OpenApiGeneratorV31, OpenAPIRegistry } from '@asteasolutions/zod-to-openapi';
+import { format, resolveConfig } from 'prettier';
 import { API_ROUTES } from './api-routes.js';
+
+const OUTPUT_PATH = fileURLToPath(new URL('../openapi.json', import.meta.url));
 
 const registry = new OpenAPIRegistry();
 registry.registerComponent('securitySchemes', 'sessionToken', { type: 'http', scheme: 'bearer' });
@@ -12,4 +16,5 @@ const document = new OpenApiGeneratorV31(registry.definitions).generateDocument(
   info: { title: 'Sayso API', version: '1.0.0' },
 });
 
-writeFileSync(new URL('../openapi.json', import.meta.url), `${JSON.stringify(document, null, 2)}\n`);
+const formatOptions = { ...(await resolveConfig(OUTPUT_PATH)), filepath: OUTPUT_PATH };
+writeFileSync(OUTPUT_PATH, await format(JSON.stringify(document), formatOptions));

@@ -1,15 +1,10 @@
 import { z } from 'zod';
-import { normalizeText } from '../../utils/normalize-text.js';
+import { createTextSchema } from '../../utils/text-schema.js';
 
 const MAX_MESSAGE_LENGTH = 8_000;
 const MAX_PREVIOUS_REPLY_LENGTH = 12_000;
 const MAX_SHORT_TEXT_LENGTH = 500;
 const MAX_LANGUAGE_TAG_LENGTH = 100;
-
-// maxLength applies before normalization, to the text that the app counted: NFC can lengthen a string.
-function createTextSchema(maxLength: number): z.ZodString {
-  return z.string().max(maxLength).overwrite(normalizeText);
-}
 
 export const toneSchema = z.enum(['casual', 'friendly', 'neutral', 'formal']).meta({ id: 'Tone' });
 
