@@ -17,13 +17,11 @@ export const STATUS_BY_ERROR_CODE: Record<ErrorCode, number> = {
 /** An error whose `code` and `message` are sent to the client. */
 export class ApiError extends Error {
   override readonly name = 'ApiError';
-  readonly status: number;
 
   constructor(
     readonly code: ErrorCode,
     message: string,
   ) {
     super(message);
-    this.status = STATUS_BY_ERROR_CODE[code];
   }
 }

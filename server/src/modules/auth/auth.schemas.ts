@@ -13,7 +13,7 @@ export const authorizationRequestSchema = z.object({
 });
 
 // The hosted pages show these messages beside their fields.
-const emailSchema = z
+export const emailSchema = z
   .string({ error: 'Enter an email address, like name@example.com.' })
   .overwrite(normalizeText)
   .toLowerCase()
@@ -38,6 +38,12 @@ export const recoverFormSchema = z.object({
   recovery_code: z.string({ error: 'Enter your recovery code.' }).trim().min(1),
   password: newPasswordSchema,
 });
+
+/** What a rejected form shows again. A password is never written into a page. */
+export const retainedValuesSchema = z
+  .object({ email: z.string(), recovery_code: z.string() })
+  .partial()
+  .catch({});
 
 export type AuthorizationRequest = z.infer<typeof authorizationRequestSchema>;
 export type Credentials = z.infer<typeof signInFormSchema>;
