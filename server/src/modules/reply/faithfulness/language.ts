@@ -1,10 +1,17 @@
-export const FALLBACK_LANGUAGE = 'en';
+/** The language whose names and keywords apply when the model's tag is unusable. */
+export const FALLBACK_LOCALE = new Intl.Locale('en');
+const UNDETERMINED_LANGUAGE_TAG = 'und';
 
-/** Parses a model-supplied BCP-47 tag. An invalid `languageTag` gives `FALLBACK_LANGUAGE`. */
-export function parseLocale(languageTag: string): Intl.Locale {
+/** Returns `null` when `languageTag` is not valid BCP-47. */
+export function parseLocale(languageTag: string): Intl.Locale | null {
   try {
     return new Intl.Locale(languageTag);
   } catch {
-    return new Intl.Locale(FALLBACK_LANGUAGE);
+    return null;
   }
+}
+
+/** Returns the canonical form of `languageTag` without extensions, or "und" when it is invalid. */
+export function normalizeLanguageTag(languageTag: string): string {
+  return parseLocale(languageTag)?.baseName ?? UNDETERMINED_LANGUAGE_TAG;
 }

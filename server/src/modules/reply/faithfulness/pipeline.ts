@@ -3,7 +3,7 @@ import type { LanguageModel, TokenUsage } from '../../../providers/language-mode
 import type { ReplyRequest, Tone } from '../reply.schemas.js';
 import type { Candidate } from './candidate.js';
 import { generateOutput, type Rejection } from './generation.js';
-import { parseLocale } from './language.js';
+import { normalizeLanguageTag } from './language.js';
 import { createModelClient } from './model-client.js';
 import { reviewCandidate } from './review.js';
 import { checkRules, FIRST_ATTEMPT_RULES, RETRY_RULES } from './rules/index.js';
@@ -58,7 +58,7 @@ function buildFaithfulOutput({ output, request }: Candidate): FaithfulOutput {
   assert(output.reply, 'checkSingleOutput must reject an output with neither reply nor question.');
   return {
     reply: output.reply,
-    language: parseLocale(output.language).baseName,
+    language: normalizeLanguageTag(output.language),
     tone: output.tone,
     shorterRequested: request.action === 'revise' && output.shorterRequested,
   };

@@ -1,7 +1,7 @@
 export const NUMBER_PATTERN = /\p{Nd}+(?:[.,:]\p{Nd}+)*/u;
 const CASED_WORD_PATTERN = /\p{Cased_Letter}[\p{Cased_Letter}\p{Mark}]*/u;
 // Scripts without case often have no spaces either, so each letter is its own token.
-const UNCASED_LETTER_OR_SYMBOL_PATTERN = /[\p{Alphabetic}\p{Symbol}%٪]\p{Mark}*/u;
+const UNCASED_LETTER_OR_SYMBOL_PATTERN = /\p{Alphabetic}\p{Mark}*|[\p{Symbol}%٪]/u;
 const TOKEN_PATTERN = new RegExp(
   `${CASED_WORD_PATTERN.source}|${NUMBER_PATTERN.source}|${UNCASED_LETTER_OR_SYMBOL_PATTERN.source}`,
   'gu',
@@ -20,7 +20,8 @@ export interface TokenizedText {
 
 /** Removes the differences that no comparison cares about: case, compatibility forms, invisible characters. */
 export function foldText(text: string): string {
-  return text.replace(INVISIBLE_CHARACTER_PATTERN, '').normalize('NFKC').toLowerCase();
+  // The last step makes folding idempotent: "ǰ" has a composed form, but its capital has none.
+  return text.replace(INVISIBLE_CHARACTER_PATTERN, '').normalize('NFKC').toLowerCase().normalize('NFC');
 }
 
 export function tokenizeText(text: string): TokenizedText {

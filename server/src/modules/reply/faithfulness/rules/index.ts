@@ -30,16 +30,12 @@ export const RETRY_RULES: Rule[] = [
   checkMarkdownEmphasis,
   checkEscapedLineBreaks,
   checkReasoningTags,
-];
-
-// The edit rules have exceptions ("shorter, add the room" can grow; a hard-wrapped sentence can be joined),
-// so on the retry the reviewer judges in their place.
-export const FIRST_ATTEMPT_RULES: Rule[] = [
-  ...RETRY_RULES,
-  checkReplyShortened,
   checkLineBreaksKept,
   checkListMarkersKept,
 ];
+
+// A translation or "shorter, add the room" can grow, so on the retry the reviewer judges the length.
+export const FIRST_ATTEMPT_RULES: Rule[] = [...RETRY_RULES, checkReplyShortened];
 
 export function checkRules(rules: Rule[], candidate: Candidate): Violation[] {
   return rules.map((checkRule) => checkRule(candidate)).filter((violation) => violation !== null);

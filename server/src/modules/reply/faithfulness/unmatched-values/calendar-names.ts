@@ -1,4 +1,4 @@
-import { FALLBACK_LANGUAGE } from '../language.js';
+import { FALLBACK_LOCALE } from '../language.js';
 
 const DATE_PER_WEEKDAY = Array.from({ length: 7 }, (_, dayIndex) => new Date(2024, 0, dayIndex + 1));
 const DATE_PER_MONTH = Array.from({ length: 12 }, (_, monthIndex) => new Date(2024, monthIndex, 15));
@@ -9,7 +9,7 @@ const DIGIT_PATTERN = /\p{Nd}/u;
 /** Returns the weekday names, month names and relative names ("tomorrow", "next week") of `locale`. */
 export function listCalendarNames(locale: Intl.Locale): string[] {
   // Without the second entry, Intl would use the host's locale for a language that it has no data for.
-  const locales = [locale.baseName, FALLBACK_LANGUAGE];
+  const locales = [locale.baseName, FALLBACK_LOCALE.baseName];
   const names = [...listWeekdayNames(locales), ...listMonthNames(locales), ...listRelativeNames(locales)];
 
   // "in 2 days" and the Japanese "3月" are found as numbers.

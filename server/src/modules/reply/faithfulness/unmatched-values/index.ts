@@ -2,7 +2,7 @@ import type { Candidate } from '../candidate.js';
 import { containsPhrase, tokenizeText, type TokenizedText } from '../tokens.js';
 import { getLexicon } from './lexicon.js';
 import { findAddedLinks } from './links.js';
-import { findBlanks, findMentions, findNumbers, findPreambles, findUnitSigns } from './patterns.js';
+import { findMentions, findNumbers, findPreambles, findUnitSigns } from './patterns.js';
 import { findPhrases } from './phrase-index.js';
 import { findAddedSentences } from './sentences.js';
 
@@ -29,7 +29,6 @@ export function findUnmatchedValues({ output, sources }: Candidate): UnmatchedVa
     ...findUnitSigns(reply),
     ...findPhrases(reply, lexicon.facts),
     ...findMentions(reply),
-    ...findBlanks(reply),
   ]);
   const statements = omitContainedValues(userTexts, [
     ...findPhrases(reply, lexicon.statements),

@@ -1,16 +1,15 @@
 import { removeListMarkers } from '../layout.js';
-import { NUMBER_PATTERN, type TokenizedText } from '../tokens.js';
+import { NUMBER_PATTERN, tokenizeText, type TokenizedText } from '../tokens.js';
 
 // Only after a number: "am" is also an English verb and a German preposition.
-const MERIDIEM_SUFFIX_PATTERN = / ?[ap](?:m|\.m\.?)(?!\p{L})/u;
+const MERIDIEM_SUFFIX_PATTERN = / ?[ap](?:m|\.m\.?)(?![\p{L}\p{M}])/u;
 const NUMBER_WITH_MERIDIEM_PATTERN = new RegExp(
   `${NUMBER_PATTERN.source}(?:${MERIDIEM_SUFFIX_PATTERN.source})?`,
   'gu',
 );
 const UNIT_SIGN_PATTERN = /[\p{Currency_Symbol}%٪]/gu;
-const MENTION_PATTERN = /(?<!\S)@[\p{L}\d][\p{L}\p{M}\d_-]*/gu;
-const BLANK_PATTERN = /\bX{2,}\b|[〇○◯]{2,}/gu;
-const PREAMBLE_PATTERN = /^(?=.*\p{L}).+[:：](?=[ \t]*\r?\n)/gu;
+const MENTION_PATTERN = /(?<!\S)@\S*[\p{L}\p{Nd}]\p{M}*/gu;
+const PREAMBLE_PATTERN = /^.+[:：](?=[ \t]*\r?\n)/gu;
 
 /** Returns the numbers of `reply`, each with its "am" or "pm". */
 export function findNumbers(reply: TokenizedText): string[] {
@@ -24,15 +23,10 @@ export function findUnitSigns(reply: TokenizedText): string[] {
 
 /** Returns each "@name" of `reply`. In a work chat, a mention notifies that person or channel. */
 export function findMentions(reply: TokenizedText): string[] {
-  return reply.text.match(MENTION_PATTERN) ?? [];
-}
-
-/** Returns each "XXX" or "〇〇" of `reply`. No rule rejects them, because they can also be numerals. */
-export function findBlanks(reply: TokenizedText): string[] {
-  return reply.text.match(BLANK_PATTERN) ?? [];
+  return reply.foldedText.match(MENTION_PATTERN) ?? [];
 }
 
 /** Returns the opening line of `reply` if it ends in a colon, as "Here is your reply:" does. */
 export function findPreambles(reply: TokenizedText): string[] {
-  return reply.text.match(PREAMBLE_PATTERN) ?? [];
+  return (reply.text.match(PREAMBLE_PATTERN) ?? []).filter((line) => tokenizeText(line).tokens.length > 0);
 }
