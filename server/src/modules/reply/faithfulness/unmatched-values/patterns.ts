@@ -28,5 +28,6 @@ export function findMentions(reply: TokenizedText): string[] {
 
 /** Returns the opening line of `reply` if it ends in a colon, as "Here is your reply:" does. */
 export function findPreambles(reply: TokenizedText): string[] {
+  // No text contains a line without tokens, so such a line would be unmatched even when the user wrote it.
   return (reply.text.match(PREAMBLE_PATTERN) ?? []).filter((line) => tokenizeText(line).tokens.length > 0);
 }
