@@ -1,0 +1,48 @@
+export const lightColors = {
+  background: '#F7F6FB',
+  surface: '#FFFFFF',
+  'surface-raised': '#ECEAF5',
+  border: '#E0DDEC',
+  foreground: '#1A1824',
+  muted: '#625E75',
+  outline: '#A9A6B8',
+  accent: '#5B4BE0',
+  'accent-text': '#5040D0',
+  'accent-soft': '#E9E6FF',
+  'accent-highlight': '#4436B8',
+  'on-fill': '#FFFFFF',
+  success: '#12704A',
+  'success-soft': '#DDF4E9',
+  warning: '#845400',
+  'warning-soft': '#FCEFD3',
+  danger: '#B92D37',
+  'danger-soft': '#FDE6E7',
+  'danger-fill': '#C9343F',
+  scrim: '#1A182473',
+};
+
+export type ColorToken = keyof typeof lightColors;
+export type Colors = Record<ColorToken, string>;
+
+export const darkColors: Colors = {
+  background: '#16151C',
+  surface: '#201F29',
+  'surface-raised': '#2B2A37',
+  border: '#33313F',
+  foreground: '#F5F4FA',
+  muted: '#A4A1B5',
+  outline: '#646274',
+  accent: '#6A5AF0',
+  'accent-text': '#ABA3FF',
+  'accent-soft': '#2A2650',
+  'accent-highlight': '#5144BD',
+  'on-fill': '#FFFFFF',
+  success: '#62D6A3',
+  'success-soft': '#17332A',
+  warning: '#F4C06A',
+  'warning-soft': '#382C15',
+  danger: '#FF8F8F',
+  'danger-soft': '#3B1E22',
+  'danger-fill': '#C9343F',
+  scrim: '#000000A6',
+};
