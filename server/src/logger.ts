@@ -6,6 +6,7 @@ type LogLevel = 'info' | 'error';
 type LogMessage =
   | 'Server started'
   | 'Server stopping'
+  | 'Database purge failed'
   | 'Generation finished'
   | 'Request completed'
   | 'Request cancelled'

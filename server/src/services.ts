@@ -30,7 +30,7 @@ export function createServices({ environment, database, providers, logger }: Ser
   const runTransaction = createTransactionRunner(database);
   const accountRepository = new AccountRepository(database);
   const session = new SessionService(new SessionRepository(database));
-  const account = new AccountService(accountRepository, runTransaction, {
+  const account = new AccountService(accountRepository, runTransaction, logger, {
     creditCount: environment.FREE_CREDIT_COUNT,
     emailHashSecret: environment.EMAIL_HASH_SECRET,
   });

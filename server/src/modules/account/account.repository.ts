@@ -85,7 +85,11 @@ export class AccountRepository {
 
   deleteAccount(userId: string): void {
     this.database.prepare('DELETE FROM accounts WHERE user_id = ?').run(userId);
-    // secure_delete zeroes the row in the current pages; earlier versions of them are still in the WAL.
+  }
+
+  /** secure_delete zeroes a row, but not the copies left in the WAL or by an earlier B-tree rebalance. */
+  purgeDeletedRows(): void {
+    this.database.exec('VACUUM');
     this.database.pragma('wal_checkpoint(TRUNCATE)');
   }
 }

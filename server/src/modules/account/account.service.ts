@@ -1,6 +1,7 @@
 import { createHmac, randomUUID } from 'node:crypto';
 import type { TransactionRunner } from '../../database/transaction.js';
 import { ApiError } from '../../errors/api-error.js';
+import type { Logger } from '../../logger.js';
 import { getTimestamp } from '../../utils/time.js';
 import type { AccountRepository, AccountRow, CredentialHashes } from './account.repository.js';
 import type { Account, Entitlement, EntitlementUpdate } from './account.schemas.js';
@@ -16,6 +17,7 @@ export class AccountService {
   constructor(
     private readonly accounts: AccountRepository,
     private readonly runTransaction: TransactionRunner,
+    private readonly logger: Logger,
     private readonly freeCredit: FreeCreditOptions,
   ) {}
 
@@ -75,6 +77,12 @@ export class AccountService {
 
   deleteAccount(userId: string): void {
     this.accounts.deleteAccount(userId);
+    try {
+      this.accounts.purgeDeletedRows();
+    } catch {
+      // The deletion is committed, so the request must succeed. The next deletion purges this row too.
+      this.logger.writeEntry('error', 'Database purge failed', { userId });
+    }
   }
 
   private hashUntaggedEmail(email: string): string {
