@@ -55,6 +55,14 @@ describe('createChatCompletionsModel', () => {
     expect(provider.calls[0].headers.authorization).toBe('Bearer model-key');
   });
 
+  it('accepts a base URL with a trailing slash', async () => {
+    const provider = await startMockProvider();
+
+    await requestCompletion(`${provider.url}/`);
+
+    expect(provider.calls[0].url).toBe('/v1/chat/completions');
+  });
+
   it('returns the content and the token usage', async () => {
     const provider = await startMockProvider();
     provider.generate.mockImplementation(respondWithCompletion({ reply: 'Yes.' }));

@@ -1,6 +1,7 @@
+import type { ChatCompletionCreateParams } from 'openai/resources';
 import { z } from 'zod';
-import type { Completion, LanguageModel } from './language-model.js';
-import { createProviderClient, parseProviderResponse, type ProviderOptions } from './provider-client.js';
+import type { Completion, CompletionRequest, LanguageModel } from './language-model.js';
+import { postToProvider, type ProviderOptions } from './provider-client.js';
 
 const choiceSchema = z.object({
   finish_reason: z.string().nullish(),
@@ -15,27 +16,32 @@ const responseSchema = z.object({
 const jsonSchemaCache = new WeakMap<z.ZodType, Record<string, unknown>>();
 
 export function createChatCompletionsModel(options: ProviderOptions): LanguageModel {
-  const client = createProviderClient(options);
-
   return {
-    async createCompletion({ schemaName, schema, systemPrompt, userMessage, signal }) {
-      // temperature and max_tokens are omitted because reasoning models reject them.
-      const pendingResponse = client.chat.completions.create(
-        {
-          model: options.modelName,
-          store: false,
-          messages: [
-            { role: 'system', content: systemPrompt },
-            { role: 'user', content: userMessage },
-          ],
-          response_format: {
-            type: 'json_schema',
-            json_schema: { name: schemaName, strict: true, schema: getJsonSchema(schema) },
-          },
-        },
-        { signal },
-      );
-      return buildCompletion(await parseProviderResponse(pendingResponse, responseSchema, signal));
+    async createCompletion(request) {
+      const response = await postToProvider(options, {
+        path: '/chat/completions',
+        headers: { 'Content-Type': 'application/json' },
+        body: Buffer.from(JSON.stringify(buildRequestBody(options.modelName, request))),
+        responseSchema,
+        signal: request.signal,
+      });
+      return buildCompletion(response);
+    },
+  };
+}
+
+// temperature and max_tokens are omitted because reasoning models reject them.
+function buildRequestBody(modelName: string, request: CompletionRequest): ChatCompletionCreateParams {
+  return {
+    model: modelName,
+    store: false,
+    messages: [
+      { role: 'system', content: request.systemPrompt },
+      { role: 'user', content: request.userMessage },
+    ],
+    response_format: {
+      type: 'json_schema',
+      json_schema: { name: request.schemaName, strict: true, schema: getJsonSchema(request.schema) },
     },
   };
 }

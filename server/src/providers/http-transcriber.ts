@@ -1,5 +1,6 @@
+import { FormData } from 'undici';
 import { z } from 'zod';
-import { createProviderClient, parseProviderResponse, type ProviderOptions } from './provider-client.js';
+import { postToProvider, type ProviderOptions } from './provider-client.js';
 import type { Transcriber } from './transcriber.js';
 
 // Whisper reads only the last 224 tokens of prompt.
@@ -9,38 +10,42 @@ const FORBIDDEN_CHARACTERS_PATTERN = /[<>\r\n]+/g;
 
 const responseSchema = z.object({ text: z.string() });
 
-type VocabularyField = 'keywords' | 'prompt';
-
 interface TranscriberOptions extends ProviderOptions {
-  vocabularyField: VocabularyField;
+  vocabularyField: 'keywords' | 'prompt';
 }
 
 /** A client for any `/audio/transcriptions` server. */
 export function createHttpTranscriber(options: TranscriberOptions): Transcriber {
-  const client = createProviderClient(options);
-
   return {
     async transcribeAudio({ audio, vocabulary, signal }) {
-      const vocabularyParameters = buildVocabularyParameters(vocabulary, options.vocabularyField);
-      const pendingResponse = client.audio.transcriptions.create(
-        { model: options.modelName, file: audio, response_format: 'json', ...vocabularyParameters },
-        { signal },
-      );
-      const { text } = await parseProviderResponse(pendingResponse, responseSchema, signal);
+      const body = buildRequestBody(options, audio, removeForbiddenCharacters(vocabulary));
+      const { text } = await postToProvider(options, {
+        path: '/audio/transcriptions',
+        body,
+        responseSchema,
+        signal,
+      });
       return text;
     },
   };
 }
 
-function buildVocabularyParameters(
-  vocabulary: string[],
-  field: VocabularyField,
-): { keywords?: string[]; prompt?: string } {
-  const terms = vocabulary
-    .map((term) => term.replace(FORBIDDEN_CHARACTERS_PATTERN, ' ').trim())
-    .filter(Boolean);
-  if (terms.length === 0) return {};
-  return field === 'keywords' ? { keywords: terms } : { prompt: joinNewestTerms(terms) };
+function buildRequestBody(options: TranscriberOptions, audio: File, terms: string[]): FormData {
+  const body = new FormData();
+  body.set('model', options.modelName);
+  body.set('response_format', 'json');
+  body.set('file', audio);
+
+  if (options.vocabularyField === 'keywords') {
+    terms.forEach((term) => body.append('keywords[]', term));
+  } else if (terms.length > 0) {
+    body.set('prompt', joinNewestTerms(terms));
+  }
+  return body;
+}
+
+function removeForbiddenCharacters(terms: string[]): string[] {
+  return terms.map((term) => term.replace(FORBIDDEN_CHARACTERS_PATTERN, ' ').trim()).filter(Boolean);
 }
 
 function joinNewestTerms(terms: string[]): string {

@@ -25,3 +25,9 @@ export function createConfiguredTranscriber(environment: TranscriptionEnvironmen
     vocabularyField: environment.TRANSCRIPTION_VOCABULARY_FIELD,
   });
 }
+
+export function createConfiguredProviders(
+  environment: ModelEnvironment & TranscriptionEnvironment,
+): Providers {
+  return { model: createConfiguredModel(environment), transcriber: createConfiguredTranscriber(environment) };
+}

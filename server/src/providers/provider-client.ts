@@ -1,6 +1,8 @@
-import OpenAI from 'openai';
+import { request, type FormData } from 'undici';
 import type { z } from 'zod';
 import { ProviderError } from './provider-error.js';
+
+const TRAILING_SLASH_PATTERN = /\/$/;
 
 export interface ProviderOptions {
   baseUrl: string;
@@ -8,34 +10,33 @@ export interface ProviderOptions {
   modelName: string;
 }
 
-/** The SDK serves as a protocol client for any compatible server. */
-export function createProviderClient({ baseUrl, apiKey }: ProviderOptions): OpenAI {
-  return new OpenAI({
-    baseURL: baseUrl,
-    apiKey,
-    // Unless these are null, the SDK sends OPENAI_ORG_ID and OPENAI_PROJECT_ID to whichever server is configured.
-    organization: null,
-    project: null,
-    // The SDK's retry delay ignores the abort signal.
-    maxRetries: 0,
-    // The SDK's log includes request bodies.
-    logLevel: 'off',
-  });
+interface ProviderRequest<Body> {
+  path: string;
+  headers?: Record<string, string>;
+  /** Held until the response arrives; as a string, the same JSON can take twice the memory. */
+  body: Buffer | FormData;
+  responseSchema: z.ZodType<Body>;
+  signal: AbortSignal;
 }
 
-/**
- * Validates the body, because the SDK resolves any 200 response, an HTML page included. Rejects with
- * `signal.reason` when aborted, and with `ProviderError` on any other failure.
- */
-export async function parseProviderResponse<Body>(
-  pendingResponse: PromiseLike<unknown>,
-  schema: z.ZodType<Body>,
-  signal: AbortSignal,
+/** Sends one POST and never retries. Rejects with `signal.reason` when aborted, otherwise with `ProviderError`. */
+export async function postToProvider<Body>(
+  { baseUrl, apiKey }: ProviderOptions,
+  { path, headers, body, responseSchema, signal }: ProviderRequest<Body>,
 ): Promise<Body> {
   try {
-    return schema.parse(await pendingResponse);
+    // undici's request avoids the web streams of fetch, which cost more CPU time than any other step of a Write.
+    const response = await request(baseUrl.replace(TRAILING_SLASH_PATTERN, '') + path, {
+      method: 'POST',
+      headers: { ...headers, Authorization: `Bearer ${apiKey}` },
+      body,
+      signal,
+    });
+    // An error's body is read too, which releases the connection.
+    const responseBody = await response.body.json();
+    if (response.statusCode === 200) return responseSchema.parse(responseBody);
   } catch {
     signal.throwIfAborted();
-    throw new ProviderError();
   }
+  throw new ProviderError();
 }

@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
 import { productionEnvironmentSchema } from '../../src/config/environment.js';
 import { createLogger } from '../../src/logger.js';
-import { createConfiguredModel, createConfiguredTranscriber } from '../../src/providers/index.js';
+import { createConfiguredProviders } from '../../src/providers/index.js';
 import { createRuntime } from '../../src/runtime.js';
 import { buildVariables } from './builders.js';
 import { createApiClient, createAuthClient } from './clients.js';
@@ -27,11 +27,7 @@ async function createInfrastructure(variableOverrides) {
 export async function createTestContext(variableOverrides = {}, providerOverrides = {}) {
   const { provider, variables, readServerFiles } = await createInfrastructure(variableOverrides);
   const environment = productionEnvironmentSchema.parse(variables);
-  const providers = {
-    model: createConfiguredModel(environment),
-    transcriber: createConfiguredTranscriber(environment),
-    ...providerOverrides,
-  };
+  const providers = { ...createConfiguredProviders(environment), ...providerOverrides };
   const logEntries = [];
   const logger = createLogger({ write: (line) => logEntries.push(JSON.parse(line)) });
 
