@@ -18,6 +18,9 @@ export interface TokenizedText {
   tokenSequence: string;
 }
 
+/** What a search needs. `tokens` is the largest part of a `TokenizedText` in memory. */
+export type SearchableText = Omit<TokenizedText, 'tokens'>;
+
 /** Removes the differences that no comparison cares about: case, compatibility forms, invisible characters. */
 export function foldText(text: string): string {
   // The last step makes folding idempotent: "ǰ" has a composed form, but its capital has none.
@@ -34,7 +37,7 @@ export function tokenizeText(text: string): TokenizedText {
  * The one definition of "contains": the non-empty token sequence of `phrase` occurs in one of `texts`.
  * So "3" is not in "13", nor "May" in "maybe".
  */
-export function containsPhrase(texts: TokenizedText[], phrase: string): boolean {
+export function containsPhrase(texts: SearchableText[], phrase: string): boolean {
   const { tokens, tokenSequence } = tokenizeText(phrase);
   if (tokens.length === 0) return false;
 

@@ -1,5 +1,5 @@
 import type { Candidate } from '../candidate.js';
-import { containsPhrase, tokenizeText, type TokenizedText } from '../tokens.js';
+import { containsPhrase, tokenizeText, type SearchableText } from '../tokens.js';
 import { getLexicon } from './lexicon.js';
 import { findAddedLinks } from './links.js';
 import { findMentions, findNumbers, findPreambles, findUnitSigns } from './patterns.js';
@@ -42,6 +42,6 @@ export function findUnmatchedValues({ output, sources }: Candidate): UnmatchedVa
   ];
 }
 
-function omitContainedValues(userTexts: TokenizedText[], values: string[]): string[] {
+function omitContainedValues(userTexts: SearchableText[], values: string[]): string[] {
   return [...new Set(values)].filter((value) => !containsPhrase(userTexts, value));
 }

@@ -1,5 +1,5 @@
 import * as linkify from 'linkifyjs';
-import type { TokenizedText } from '../tokens.js';
+import type { SearchableText } from '../tokens.js';
 
 // A run of non-space characters with a dot before a letter, or with "://". Scanning only these keeps prose
 // away from linkifyjs, which is slower than every other check together.
@@ -9,7 +9,7 @@ const LINK_CANDIDATE_PATTERN = /(?<!\S)\S*?(?:\.\p{L}|:\/\/)\S*/gu;
  * Returns the links and email addresses of `reply` that `userTexts` lack. They are compared whole: by tokens,
  * "example.com" would be contained in "example.com.au".
  */
-export function findAddedLinks(reply: TokenizedText, userTexts: TokenizedText[]): string[] {
+export function findAddedLinks(reply: SearchableText, userTexts: SearchableText[]): string[] {
   const replyLinks = new Set(findLinks(reply));
   if (replyLinks.size === 0) return [];
 
@@ -17,7 +17,7 @@ export function findAddedLinks(reply: TokenizedText, userTexts: TokenizedText[])
   return [...replyLinks].filter((link) => !userLinks.has(link));
 }
 
-function findLinks({ text }: TokenizedText): string[] {
+function findLinks({ text }: SearchableText): string[] {
   const linkCandidates = [...new Set(text.match(LINK_CANDIDATE_PATTERN))];
   return linkCandidates.flatMap((linkCandidate) => linkify.find(linkCandidate)).map((link) => link.value);
 }
