@@ -15,7 +15,7 @@ import type {
   TranscriptionResponse,
 } from './types';
 
-export const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
+const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
 
 /** A failed request rejects with an `ApiError`. */
 export interface ApiClient {

@@ -1,0 +1,1 @@
+export { GistScreen as default } from '@/screens/Gist';
