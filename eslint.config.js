@@ -51,6 +51,12 @@ module.exports = defineConfig([
     rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
   },
   {
+    // tsc does not check tests, so ESLint reports their undefined names.
+    files: [...TEST_FILES, 'bench/**'],
+    languageOptions: { globals: { ...globals.jest, ...globals.node } },
+    rules: { 'no-undef': 'error' },
+  },
+  {
     files: ['src/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     languageOptions: { parserOptions: { projectService: true } },

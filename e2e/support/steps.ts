@@ -11,6 +11,7 @@ export const FRIDAY_REPLY = 'Hi! I can’t send it today, but Friday is realisti
 export const CALL_MESSAGE = 'Let’s do a call on Thursday. What time suits you?';
 export const FILE_DRAFT = 'hi can u send the file tmrw thx';
 
+export const createEmail = () => `${randomUUID().slice(0, 6)}@example.com`;
 export const getButton = (page: Page, name) => page.getByRole('button', { name, exact: true });
 export const getField = (page: Page, name) => page.getByRole('textbox', { name, exact: true });
 export const getText = (page: Page, text) => page.getByText(text).filter({ visible: true }).first();
@@ -24,18 +25,19 @@ export async function openHostedPage(page: Page, buttonName) {
   return popupPromise;
 }
 
-export async function submitHostedForm(page: Page, buttonName, { email, password }) {
+export async function fillHostedForm(page: Page, { email, password }) {
+  await page.getByLabel('Email').fill(email);
+  await page.getByLabel('Password').fill(password);
+}
+
+export async function submitHostedForm(page: Page, buttonName, credentials) {
   const popup = await openHostedPage(page, buttonName);
-  await popup.getByLabel('Email').fill(email);
-  await popup.getByLabel('Password').fill(password);
+  await fillHostedForm(popup, credentials);
   await pressButton(popup, buttonName);
   return popup;
 }
 
-export async function signUp(
-  page: Page,
-  { url = '/', email = `${randomUUID().slice(0, 8)}@example.com` } = {},
-) {
+export async function signUp(page: Page, { url = '/', email = createEmail() } = {}) {
   await page.goto(url);
   const popup = await submitHostedForm(page, 'Create account', { email, password: PASSWORD });
   await popup.getByRole('link', { name: 'Continue' }).click();

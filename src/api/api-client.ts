@@ -37,8 +37,10 @@ export function createApiClient(baseUrl: string, timeoutMs: number = REQUEST_TIM
 
   async function sendRequest<Body>(config: AxiosRequestConfig, token?: string): Promise<Body> {
     const headers = token === undefined ? {} : { Authorization: `Bearer ${token}` };
+    const deadline = performance.now() + timeoutMs;
     const response = await http.request<Body>({ ...config, headers }).catch((error: unknown) => {
-      throw convertAxiosError(error);
+      // React Native on Android can report its own timeout as a network error.
+      throw performance.now() >= deadline ? new ApiError('timeout') : convertAxiosError(error);
     });
     if (!isApiResponse(response)) throw new ApiError('unreachable');
     return response.data;

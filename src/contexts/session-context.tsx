@@ -14,7 +14,8 @@ interface SessionState {
 }
 
 interface SessionContextValue extends SessionState {
-  startSession(page: AuthPage): Promise<void>;
+  /** Calls `onDismiss` when the user leaves the hosted page without finishing. */
+  startSession(page: AuthPage, onDismiss: () => void): Promise<void>;
   endSession(reason: SessionEndReason): Promise<void>;
 }
 
@@ -34,9 +35,8 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
 
   const actions = useMemo(
     () => ({
-      async startSession(page: AuthPage): Promise<void> {
-        const session = await authenticator.requestSession(page);
-        if (session === null) return;
+      async startSession(page: AuthPage, onDismiss: () => void): Promise<void> {
+        const session = await authenticator.requestSession(page, onDismiss);
         await sessionStore.saveSession(session);
         setState({ session, endReason: null });
       },

@@ -1,6 +1,9 @@
 import { createContext, type PropsWithChildren, type ReactNode, useMemo, useState } from 'react';
 
+import { isBlank } from '@/domain/text';
+
 import { useServices } from './services-context';
+import { useShowToast } from './toast-context';
 import { useRequiredContext } from './use-required-context';
 
 interface PendingShares {
@@ -14,9 +17,13 @@ const ShareContext = createContext<PendingShares | null>(null);
 /** Queues shared text until a signed-in user's database can store it. */
 export function ShareProvider({ children }: PropsWithChildren): ReactNode {
   const { useShareListener } = useServices();
+  const showToast = useShowToast();
   const [sharedTexts, setSharedTexts] = useState<string[]>([]);
 
-  useShareListener((text) => setSharedTexts((queue) => [...queue, text]));
+  useShareListener((text) => {
+    if (isBlank(text)) showToast({ text: 'Sayso can open only shared text and links.', severity: 'error' });
+    else setSharedTexts((queue) => [...queue, text]);
+  });
 
   const value = useMemo<PendingShares>(
     () => ({

@@ -4,13 +4,14 @@ import { createContext, type PropsWithChildren, type ReactNode, useEffect, useSt
 import type { ApiClient } from '@/api/api-client';
 import { getErrorCode } from '@/api/api-error';
 import type { Session } from '@/domain/account';
+import { isDeletionUnconfirmed } from '@/persistence/account-repository';
 import { type Database, openDatabase } from '@/persistence/database';
 import { deleteExpiredReplies } from '@/persistence/transactions';
 import type { Billing } from '@/services/billing';
 import type { Services } from '@/services/types';
 
 import { useServices } from './services-context';
-import { useSession } from './session-context';
+import { type SessionEndReason, useSession } from './session-context';
 import { useRequiredContext } from './use-required-context';
 
 /** The resources of one signed-in user. They are released when the session ends. */
@@ -20,6 +21,8 @@ interface UserResources {
   queryClient: QueryClient;
   /** Runs an authenticated request. A 401 ends the session. */
   callApi<Result>(request: (api: ApiClient, token: string) => Promise<Result>): Promise<Result>;
+  /** Deletes the database file and ends the session. */
+  eraseLocalAccount(): Promise<void>;
   releaseResources(): Promise<void>;
 }
 
@@ -33,7 +36,7 @@ export function UserProvider({ session, children }: PropsWithChildren<{ session:
   const [openError, setOpenError] = useState<unknown>(null);
 
   useEffect(() => {
-    const resourcesPromise = openResources(services, session, () => void endSession('expired'));
+    const resourcesPromise = openResources(services, session, endSession);
     resourcesPromise.then(setResources, setOpenError);
     return () => void resourcesPromise.then((opened) => opened.releaseResources(), setOpenError);
   }, [services, session, endSession]);
@@ -54,7 +57,7 @@ export function useUserResources(): UserResources {
 async function openResources(
   services: Services,
   session: Session,
-  onUnauthorized: () => void,
+  endSession: (reason: SessionEndReason) => Promise<void>,
 ): Promise<UserResources> {
   const database = await openDatabase(services.databaseFiles, session.userId);
   // Runs before the first render, so that an expired reply is never shown.
@@ -67,7 +70,21 @@ async function openResources(
       mutations: { networkMode: 'always' },
     },
   });
-  let isReleased = false;
+  let isSessionActive = true;
+
+  async function eraseLocalAccount(): Promise<void> {
+    isSessionActive = false;
+    await database.deleteFile().finally(() => endSession('accountDeleted'));
+  }
+
+  async function handleUnauthorized(): Promise<void> {
+    // A late 401 for an ended session must not end the session that replaced it.
+    if (!isSessionActive) return;
+    isSessionActive = false;
+    // After a deletion whose response was lost, the 401 is the server's confirmation.
+    if (await database.runQuery(isDeletionUnconfirmed)) await eraseLocalAccount();
+    else await endSession('expired');
+  }
 
   return {
     billing: services.createBilling(session.userId),
@@ -77,13 +94,13 @@ async function openResources(
       try {
         return await request(services.api, session.token);
       } catch (error) {
-        // A late 401 for a released session must not end the session that replaced it.
-        if (getErrorCode(error) === 'unauthorized' && !isReleased) onUnauthorized();
+        if (getErrorCode(error) === 'unauthorized') await handleUnauthorized();
         throw error;
       }
     },
+    eraseLocalAccount,
     releaseResources() {
-      isReleased = true;
+      isSessionActive = false;
       queryClient.clear();
       return database.closeConnection();
     },

@@ -1,10 +1,15 @@
 import { useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
 
+import { getErrorCode } from '@/api/api-error';
 import type { Account } from '@/api/types';
 import { useSession } from '@/contexts/session-context';
 import { useUserResources } from '@/contexts/user-context';
 import { findSubscription, type Subscription } from '@/domain/account';
-import { findCachedAccount, saveCachedAccount } from '@/persistence/account-repository';
+import {
+  findCachedAccount,
+  markDeletionUnconfirmed,
+  saveCachedAccount,
+} from '@/persistence/account-repository';
 
 import { queryKeys } from './query-keys';
 import { useLocalQuery } from './use-local-data';
@@ -51,13 +56,17 @@ export function useSignOut(): () => Promise<void> {
 
 /** Erases local data only after the server confirms the deletion. */
 export function useDeleteAccount(): UseMutationResult<void, Error, void> {
-  const { callApi, database } = useUserResources();
-  const { endSession } = useSession();
+  const { callApi, database, eraseLocalAccount } = useUserResources();
 
   return useMutation({
-    mutationFn: async () => {
+    async mutationFn() {
       await callApi((api, token) => api.deleteAccount(token));
-      await database.deleteFile().finally(() => endSession('accountDeleted'));
+      await eraseLocalAccount();
+    },
+    async onError(error) {
+      const code = getErrorCode(error);
+      if (code === 'unreachable' || code === 'timeout')
+        await database.runTransaction(markDeletionUnconfirmed);
     },
   });
 }

@@ -5,11 +5,11 @@ import { useAppStateChange } from './use-app-state';
 import { useLocalWrite } from './use-local-data';
 
 export function useForegroundRetention(): void {
-  const writeLocally = useLocalWrite();
+  const writeLocalData = useLocalWrite();
 
   useAppStateChange((status) => {
     if (status !== 'active') return;
-    void writeLocally(
+    void writeLocalData(
       (database) => database.runDeletion((connection) => deleteExpiredReplies(connection, new Date())),
       [queryKeys.replies],
     );

@@ -53,25 +53,27 @@ export function useReplyList(): ReplyList {
 
 export function useReplyMutations(): ReplyMutations {
   const queryClient = useQueryClient();
-  const writeLocally = useLocalWrite();
+  const writeLocalData = useLocalWrite();
 
   async function writeReply(
     id: string,
     write: (database: Database) => Promise<Reply | null>,
     otherKeys: QueryKey[] = [],
   ): Promise<boolean> {
-    const result = await writeLocally(write, [queryKeys.replyList, ...otherKeys]);
+    const result = await writeLocalData(write, [queryKeys.replyList, ...otherKeys]);
     if (result.isSaved) queryClient.setQueryData(getReplyQueryKey(id), result.value);
     return result.isSaved;
   }
 
   return {
     saveInput: (id, mode, input) =>
-      writeReply(id, (database) =>
-        database.runTransaction((connection) =>
+      writeReply(id, async (database) => {
+        const reply = await database.runTransaction((connection) =>
           transactions.saveReplyInput(connection, { id, mode }, input, new Date()),
-        ),
-      ),
+        );
+        if (reply === null) await database.truncateLog();
+        return reply;
+      }),
     updateReply: (id, transition) =>
       writeReply(id, (database) =>
         database.runTransaction((connection) =>

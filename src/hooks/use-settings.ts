@@ -30,10 +30,10 @@ export function useMemory(): Memory | undefined {
 
 export function useSettingsActions(): SettingsActions {
   const { database } = useUserResources();
-  const writeLocally = useLocalWrite();
+  const writeLocalData = useLocalWrite();
 
   async function writeSettings(task: (connection: SqlConnection) => Promise<void>): Promise<void> {
-    await writeLocally(
+    await writeLocalData(
       () => database.runDeletion(task),
       [queryKeys.settings, queryKeys.memory, queryKeys.replies],
     );

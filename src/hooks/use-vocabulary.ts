@@ -21,19 +21,19 @@ export function useVocabulary(): VocabularyTerm[] | undefined {
 }
 
 export function useVocabularyActions(): VocabularyActions {
-  const writeLocally = useLocalWrite();
+  const writeLocalData = useLocalWrite();
 
   return {
     async saveTerm(input, id = randomUUID()) {
       const term = { id, term: collapseWhitespace(input), createdAt: new Date().toISOString() };
-      const result = await writeLocally(
+      const result = await writeLocalData(
         (database) => database.runTransaction((connection) => saveTerm(connection, term)),
         [queryKeys.vocabulary],
       );
       return result.isSaved ? result.value : 'writeFailed';
     },
     async deleteTerm(id) {
-      await writeLocally(
+      await writeLocalData(
         (database) => database.runDeletion((connection) => deleteTerm(connection, id)),
         [queryKeys.vocabulary],
       );

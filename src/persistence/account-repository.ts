@@ -1,14 +1,30 @@
 import type { Account } from '@/api/types';
 
-import type { SqlConnection } from './database';
+import { getSingleRow, type SqlConnection } from './database';
 
-export async function findCachedAccount(connection: SqlConnection): Promise<Account | null> {
-  const [row] = await connection.getAllAsync<{ accountJson: string }>('SELECT * FROM cachedAccount', []);
-  return row === undefined ? null : (JSON.parse(row.accountJson) as Account);
+interface AccountRow {
+  accountJson: string | null;
+  isDeletionUnconfirmed: number;
 }
 
+export async function findCachedAccount(connection: SqlConnection): Promise<Account | null> {
+  const { accountJson } = await getSingleRow<AccountRow>(connection, 'SELECT * FROM account');
+  return accountJson === null ? null : (JSON.parse(accountJson) as Account);
+}
+
+/** A fetched account also proves that an unconfirmed deletion did not happen. */
 export async function saveCachedAccount(connection: SqlConnection, account: Account): Promise<void> {
-  await connection.runAsync('INSERT OR REPLACE INTO cachedAccount (id, accountJson) VALUES (1, ?)', [
+  await connection.runAsync('UPDATE account SET accountJson = ?, isDeletionUnconfirmed = 0', [
     JSON.stringify(account),
   ]);
+}
+
+/** Records a deletion request that got no response. */
+export async function markDeletionUnconfirmed(connection: SqlConnection): Promise<void> {
+  await connection.runAsync('UPDATE account SET isDeletionUnconfirmed = 1', []);
+}
+
+export async function isDeletionUnconfirmed(connection: SqlConnection): Promise<boolean> {
+  const row = await getSingleRow<AccountRow>(connection, 'SELECT * FROM account');
+  return row.isDeletionUnconfirmed === 1;
 }

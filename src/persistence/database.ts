@@ -23,8 +23,10 @@ type Task<Result> = (connection: SqlConnection) => Promise<Result>;
 export interface Database {
   runQuery<Result>(task: Task<Result>): Promise<Result>;
   runTransaction<Result>(task: Task<Result>): Promise<Result>;
-  /** Runs a transaction, then truncates the write-ahead log, which would still hold the deleted text. */
+  /** Runs a transaction, then `truncateLog`. */
   runDeletion<Result>(task: Task<Result>): Promise<Result>;
+  /** Empties the write-ahead log, which holds deleted text until then. */
+  truncateLog(): Promise<void>;
   closeConnection(): Promise<void>;
   deleteFile(): Promise<void>;
 }
@@ -39,12 +41,8 @@ export async function openDatabase(files: DatabaseFiles, userId: string): Promis
   const database: Database = {
     runQuery: (task) => mutex.runExclusive(() => task(connection)),
     runTransaction: (task) => mutex.runExclusive(() => runInTransaction(connection, task)),
-    runDeletion: (task) =>
-      mutex.runExclusive(async () => {
-        const result = await runInTransaction(connection, task);
-        await connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)');
-        return result;
-      }),
+    runDeletion: (task) => database.runTransaction(task).finally(database.truncateLog),
+    truncateLog: () => mutex.runExclusive(() => connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)')),
     closeConnection: () => (closePromise ??= mutex.runExclusive(() => connection.closeAsync())),
     deleteFile: async () => {
       await database.closeConnection();

@@ -65,9 +65,11 @@ export const MIGRATIONS: string[] = [
   );
   INSERT INTO memory (id) VALUES (1);
 
-  CREATE TABLE cachedAccount (
+  CREATE TABLE account (
     id INTEGER PRIMARY KEY CHECK (id = 1),
-    accountJson TEXT NOT NULL
+    accountJson TEXT,
+    isDeletionUnconfirmed INTEGER NOT NULL DEFAULT 0
   );
+  INSERT INTO account (id) VALUES (1);
   `,
 ];

@@ -1,4 +1,5 @@
 import { CryptoDigestAlgorithm, CryptoEncoding, digestStringAsync, randomUUID } from 'expo-crypto';
+import { addEventListener } from 'expo-linking';
 import { openAuthSessionAsync } from 'expo-web-browser';
 
 import type { ApiClient } from '@/api/api-client';
@@ -6,13 +7,32 @@ import type { AuthPage } from '@/api/types';
 import type { Session } from '@/domain/account';
 
 export interface Authenticator {
-  /** Opens the hosted page. Resolves to null when the user closes it. */
-  requestSession(page: AuthPage): Promise<Session | null>;
+  /**
+   * Opens the hosted page. When the user returns without finishing, it calls `onDismiss` and stays pending:
+   * on Android the page is still open in its own task, and can redirect later.
+   */
+  requestSession(page: AuthPage, onDismiss: () => void): Promise<Session>;
 }
 
 export function createAuthenticator(api: ApiClient, redirectUri: string): Authenticator {
+  let linkSubscription: { remove(): void } | undefined;
+
+  async function waitForRedirect(pageUrl: string, onDismiss: () => void): Promise<string> {
+    // The pages set no cookie, so an ephemeral session loses nothing and skips the iOS permission alert.
+    const result = await openAuthSessionAsync(pageUrl, redirectUri, { preferEphemeralSession: true });
+    if (result.type === 'success') return result.url;
+
+    return new Promise((resolve) => {
+      linkSubscription = addEventListener('url', ({ url }) => {
+        if (url.startsWith(redirectUri)) resolve(url);
+      });
+      onDismiss();
+    });
+  }
+
   return {
-    async requestSession(page) {
+    async requestSession(page, onDismiss) {
+      linkSubscription?.remove();
       const state = randomUUID();
       const codeVerifier = randomUUID() + randomUUID();
       const pageUrl = api.getAuthPageUrl(page, {
@@ -21,11 +41,7 @@ export function createAuthenticator(api: ApiClient, redirectUri: string): Authen
         code_challenge: await createCodeChallenge(codeVerifier),
       });
 
-      // The pages set no cookie, so an ephemeral session loses nothing and skips the iOS permission alert.
-      const result = await openAuthSessionAsync(pageUrl, redirectUri, { preferEphemeralSession: true });
-      if (result.type !== 'success') return null;
-
-      const { searchParams } = new URL(result.url);
+      const { searchParams } = new URL(await waitForRedirect(pageUrl, onDismiss));
       const code = searchParams.get('code');
       if (code === null || searchParams.get('state') !== state) {
         throw new Error('The redirect URL has no code parameter, or its state parameter does not match');

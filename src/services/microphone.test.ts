@@ -53,6 +53,16 @@ describe('microphone', () => {
     expect(prepareOrder).toBeLessThan(recordOrder);
   });
 
+  it('stops the prepared recorder when record throws', async () => {
+    audioRecorder.record.mockImplementationOnce(() => {
+      throw new Error('Microphone in use');
+    });
+
+    await expect(renderRecorder().startRecording()).rejects.toThrow('Microphone in use');
+
+    expect(audioRecorder.stop).toHaveBeenCalled();
+  });
+
   it('returns the metering level', () => {
     expect(renderRecorder().getLevelDb()).toBe(-23);
   });

@@ -53,7 +53,13 @@ function createRecorder(audioRecorder: AudioRecorder): Recorder {
     async startRecording() {
       await setAudioModeAsync({ allowsRecording: true, playsInSilentMode: true });
       await audioRecorder.prepareToRecordAsync();
-      audioRecorder.record();
+      try {
+        audioRecorder.record();
+      } catch (error) {
+        // Android refuses to prepare a recorder again until it is stopped.
+        await audioRecorder.stop();
+        throw error;
+      }
     },
     getLevelDb: () => audioRecorder.getStatus().metering,
     async stopRecording() {

@@ -10,9 +10,9 @@ const resetShareIntent = jest.fn();
 
 /** The library reports even a cold-start share only after the first render. */
 function renderAndShare(shareIntent) {
-  useShareIntent.mockReturnValue({ shareIntent: { text: null }, resetShareIntent });
+  useShareIntent.mockReturnValue({ hasShareIntent: false, shareIntent: { text: null }, resetShareIntent });
   const hook = renderHook(() => useShareListener((text) => onShare(text)));
-  useShareIntent.mockReturnValue({ shareIntent, resetShareIntent });
+  useShareIntent.mockReturnValue({ hasShareIntent: true, shareIntent, resetShareIntent });
   hook.rerender();
   return hook;
 }
@@ -36,10 +36,10 @@ describe('useShareListener', () => {
     expect(resetShareIntent).toHaveBeenCalledTimes(1);
   });
 
-  it('ignores a share without text', () => {
+  it('delivers a shared file as empty text', () => {
     renderAndShare({ type: 'file', text: null, files: [{}] });
 
-    expect(onShare).not.toHaveBeenCalled();
+    expect(onShare).toHaveBeenCalledWith('');
   });
 
   it('turns resetOnBackground off', () => {

@@ -12,7 +12,7 @@ import {
   runAndFlush,
   setAppState,
 } from '../support/app-driver';
-import { changeSetting, EMPTY_HOME_TEXT, REPLY, SHORTER_REPLY, writeReply } from '../support/flows';
+import { changeSetting, EMPTY_HOME_TEXT, GIST, REPLY, SHORTER_REPLY, writeReply } from '../support/flows';
 
 const UNCOPIED_REPLY = 'Monday works.';
 
@@ -56,6 +56,17 @@ describe('retention', () => {
     await storeCopiedReply();
 
     advanceClock(30);
+    await setAppState('active');
+
+    expect(queryText(EMPTY_HOME_TEXT)).toBeVisible();
+  });
+
+  it('closes the open gist of a reply that it deleted', async () => {
+    await writeReply(device);
+    await pressButton('Copy');
+    await pressButton(GIST);
+
+    advanceClock(31);
     await setAppState('active');
 
     expect(queryText(EMPTY_HOME_TEXT)).toBeVisible();

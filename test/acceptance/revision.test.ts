@@ -142,8 +142,21 @@ describe('Edit', () => {
     expect(device.api.requestReply).toHaveBeenCalledTimes(1);
   });
 
-  it('keeps the text when the field is left empty', async () => {
-    await editReply('');
+  it('dismisses the error of a failed revision', async () => {
+    device.api.enqueueError('timeout');
+    await submitInstruction('warmer');
+
+    await editReply('Friday.');
+
+    expect(queryText('Taking too long, try again')).toBeNull();
+  });
+
+  it('restores the text when the field is erased and left empty', async () => {
+    await pressButton('Edit');
+
+    await fillField('Your reply', 'I');
+    await fillField('Your reply', '');
+    await pressButton('Done');
 
     expect(queryText(REPLY)).toBeVisible();
   });

@@ -4,7 +4,7 @@ import { ApiError } from '@/api/api-error';
 
 import { getButton, launchApp, openTab, pressButton, queryText, restartApp } from '../support/app-driver';
 import { FakeDevice } from '../support/fake-device';
-import { EMPTY_HOME_TEXT, enterGist, GIST, writeReply } from '../support/flows';
+import { EMPTY_HOME_TEXT, enterGist, GIST, REPLY, writeReply } from '../support/flows';
 
 const launchSignedOut = (state = {}) => launchApp(new FakeDevice({ storedSession: null, ...state }));
 
@@ -30,7 +30,10 @@ describe('signing in', () => {
   });
 
   it('stays on Welcome without an error when the user closes the hosted page', async () => {
-    await launchSignedOut({ issuedSession: null });
+    const { services } = await launchSignedOut();
+    services.authenticator.requestSession.mockImplementation(
+      (_, onDismiss) => new Promise(() => onDismiss()),
+    );
 
     await pressButton('Sign in');
 
@@ -168,6 +171,37 @@ describe('deleting the account', () => {
     expect(queryText('Your account has been deleted.')).toBeVisible();
     expect(device.databaseFiles.databases.size).toBe(0);
     expect(device.storedSession).toBeNull();
+  });
+
+  it('erases the database when a 401 follows a lost response', async () => {
+    const device = await openDeletionSheet();
+    device.api.deleteAccount.mockRejectedValue(new ApiError('timeout'));
+    await pressButton('Delete my account');
+
+    device.api.getAccount.mockRejectedValue(new ApiError('unauthorized'));
+    await restartApp(device);
+
+    expect(device.databaseFiles.databases.size).toBe(0);
+  });
+
+  it('keeps the database on a 401 once the server has shown that the account still exists', async () => {
+    const device = await openDeletionSheet();
+    device.api.deleteAccount.mockRejectedValue(new ApiError('timeout'));
+    await pressButton('Delete my account');
+    await restartApp(device);
+
+    await expireSessionDuringWrite(device);
+
+    expect(device.databaseFiles.containsText(REPLY)).toBe(true);
+  });
+
+  it('keeps the database when the session had already expired', async () => {
+    const device = await openDeletionSheet();
+    device.api.deleteAccount.mockRejectedValue(new ApiError('unauthorized'));
+
+    await pressButton('Delete my account');
+
+    expect(device.databaseFiles.containsText(REPLY)).toBe(true);
   });
 
   it('erases nothing when the request fails', async () => {

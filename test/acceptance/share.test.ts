@@ -67,6 +67,21 @@ describe('shared text', () => {
     expect(screen.getAllByText(MESSAGE)).toHaveLength(2);
   });
 
+  it('opens in Capture when it cannot be saved', async () => {
+    const device = await launchApp();
+    device.databaseFiles.isDiskFull = true;
+
+    await shareText(device, MESSAGE);
+
+    expect(getField(MESSAGE_LABEL)).toHaveDisplayValue(MESSAGE);
+  });
+
+  it('shows a toast when it is empty', async () => {
+    await shareText(await launchApp(), '');
+
+    expect(queryText('Sayso can open only shared text and links.')).toBeVisible();
+  });
+
   it('is truncated with a notice', async () => {
     const device = await launchApp();
 

@@ -22,8 +22,13 @@ export function ConfirmDeleteSheet({
   onCancel,
   children,
 }: ConfirmDeleteSheetProps): ReactNode {
+  function closeSheet(): void {
+    // A pending deletion reports its failure in this sheet.
+    if (!isBusy) onCancel();
+  }
+
   return (
-    <Sheet onClose={onCancel}>
+    <Sheet onClose={closeSheet}>
       <SheetHeader icon="trash-outline" color="danger" title={title} message={message} />
       {children}
       <Button label={confirmLabel} variant="danger" isBusy={isBusy} onPress={onConfirm} />

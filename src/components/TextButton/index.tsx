@@ -21,7 +21,7 @@ export function TextButton({
   return (
     <Touchable
       aria-label={label}
-      className={clsx('min-h-11 min-w-11 flex-row items-center justify-center gap-1.5', className)}
+      className={clsx('min-h-11 min-w-11 flex-row items-center justify-center gap-1', className)}
       {...props}
     >
       {icon && <Icon name={icon} color={color} size={16} />}

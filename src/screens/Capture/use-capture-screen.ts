@@ -47,6 +47,7 @@ export function useCaptureScreen(storedReply: Reply | null): CaptureViewModel {
   const { text, setText, getLatestText } = useSavedText(storedReply?.capturedText ?? '', (capturedText) =>
     saveInput(id, 'reply', { capturedText }),
   );
+  const screenshotImport = useScreenshotImport((recognizedText) => importText(recognizedText, 'screenshot'));
 
   function importText(importedText: string, captureSource: CaptureSource): void {
     const result = appendImportedText(getLatestText(), importedText);
@@ -73,7 +74,11 @@ export function useCaptureScreen(storedReply: Reply | null): CaptureViewModel {
   }
 
   return {
-    ...useScreenshotImport((recognizedText) => importText(recognizedText, 'screenshot')),
+    ...screenshotImport,
+    addScreenshot() {
+      setNotice(null);
+      return screenshotImport.addScreenshot();
+    },
     text,
     characterCount: countCharacters(text),
     canContinue: isValidLength(text, MAX_MESSAGE_LENGTH),

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useRef } from 'react';
+import { type ScrollView, View } from 'react-native';
 
 import { ApiErrorNotice } from '@/components/ApiErrorNotice';
 import { Button } from '@/components/Button';
@@ -42,6 +42,7 @@ export function GistScreen(): ReactNode {
 function GistForm({ storedReply }: { storedReply: Reply | null }): ReactNode {
   const { characterCount, ...model } = useGistScreen(storedReply);
   const { title, label, placeholder, heightClass } = FORM_BY_MODE[model.mode];
+  const scrollViewRef = useRef<ScrollView>(null);
 
   return (
     <Screen
@@ -56,7 +57,8 @@ function GistForm({ storedReply }: { storedReply: Reply | null }): ReactNode {
         </>
       }
     >
-      <ScreenContent>
+      {/* The field is last, so scrolling to the end keeps it visible when the keyboard shrinks the viewport. */}
+      <ScreenContent ref={scrollViewRef} onLayout={() => scrollViewRef.current?.scrollToEnd()}>
         {storedReply && <CapturedMessage reply={storedReply} onEdit={model.editMessage} />}
         <Text role="heading" variant="heading" className="pt-2">
           {label}

@@ -1,10 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 
 import type { ApiErrorCode } from '@/api/api-error';
 import { useReplyRequests } from '@/contexts/reply-requests-context';
 import { canWriteGist, type Reply, type ReplyMode } from '@/domain/reply';
 import { countCharacters, insertAtSelection, normalizeText, type TextSelection } from '@/domain/text';
+import { useHomeRedirect } from '@/hooks/use-home-redirect';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useReplyMutations } from '@/hooks/use-replies';
 import { useSavedText } from '@/hooks/use-saved-text';
@@ -37,6 +38,10 @@ export function useGistScreen(storedReply: Reply | null): GistViewModel {
   const { text, setText, getLatestText } = useSavedText(storedReply?.gist ?? '', (gist) =>
     saveInput(id, mode, { gist }),
   );
+
+  // Retention can delete a copied reply while its gist is open.
+  const [wasCopied] = useState(storedReply?.status === 'copied');
+  useHomeRedirect(wasCopied && storedReply === null);
 
   function insertTranscript(transcript: string): void {
     const gist = getLatestText();

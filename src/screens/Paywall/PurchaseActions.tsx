@@ -20,12 +20,15 @@ export function PurchaseActions({ model }: { model: PaywallViewModel }): ReactNo
   if (selectedProduct === undefined) return <Button label="Go back" variant="secondary" onPress={goBack} />;
 
   const { id, price, currencyCode, period } = selectedProduct;
+  const isPurchasing = pendingActionType === 'purchase';
   return (
     <>
       {model.notice && <Notice {...model.notice} />}
       <Button
-        label={`Subscribe for ${formatPrice(price, currencyCode)} a ${period}`}
-        isBusy={pendingActionType === 'purchase'}
+        label={
+          isPurchasing ? 'Subscribing…' : `Subscribe for ${formatPrice(price, currencyCode)} a ${period}`
+        }
+        isBusy={isPurchasing}
         disabled={isDisabled}
         onPress={() => startStoreAction({ type: 'purchase', productId: id })}
       />

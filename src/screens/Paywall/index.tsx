@@ -1,8 +1,9 @@
+import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
+import { CloseButton } from '@/components/CloseButton';
 import { IconLine } from '@/components/IconLine';
 import { Logo } from '@/components/Logo';
 import { OfflineBanner } from '@/components/OfflineBanner';
@@ -28,13 +29,8 @@ export function PaywallScreen(): ReactNode {
   return (
     <Screen
       header={
-        <IconButton
-          label="Close"
-          icon="close"
-          variant="neutral"
-          size={34}
-          iconSize={20}
-          className="mr-2.5 mt-2 self-end"
+        <CloseButton
+          className={clsx('z-10 mr-2.5 mt-2 self-end', isCompactHeight && '-mb-10')}
           onPress={goBack}
         />
       }

@@ -68,7 +68,7 @@ export function usePaywallScreen(): PaywallViewModel {
     },
   });
 
-  function closeIfSubscribed(outcome: StoreOutcome): void {
+  function closePaywallIfSubscribed(outcome: StoreOutcome): void {
     if (outcome !== 'subscribed') return;
     showToast({ text: 'You’re subscribed.', severity: 'success' });
     goBack();
@@ -84,6 +84,6 @@ export function usePaywallScreen(): PaywallViewModel {
       : storeMutation.data && OUTCOME_NOTICES[storeMutation.data],
     selectProduct,
     reloadProducts: () => void productsQuery.refetch(),
-    startStoreAction: (action) => storeMutation.mutate(action, { onSuccess: closeIfSubscribed }),
+    startStoreAction: (action) => storeMutation.mutate(action, { onSuccess: closePaywallIfSubscribed }),
   };
 }

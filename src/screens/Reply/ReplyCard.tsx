@@ -65,14 +65,14 @@ export function ReplyCard({ reply, isLatestResult, onUndo, onEdit }: ReplyCardPr
           </Text>
         </Bubble>
       </Animated.View>
-      <View className="flex-row flex-wrap items-center justify-end gap-x-4">
-        <View className="min-h-11 shrink grow flex-row items-center gap-1.5 pl-1">
+      <View className="flex-row flex-wrap items-center justify-end gap-x-2">
+        <View className="min-h-11 shrink grow flex-row items-center gap-1">
           <Icon name="language" color="muted" size={15} />
           <Text variant="caption" color="muted" className="shrink">
             {`${reply.languageName} · ${TONE_LABELS[reply.tone]}`}
           </Text>
         </View>
-        <View className="flex-row gap-4">
+        <View className="flex-row gap-3">
           {findUndoableRevision(reply) && (
             <TextButton label="Undo" icon="arrow-undo-outline" onPress={onUndo} />
           )}

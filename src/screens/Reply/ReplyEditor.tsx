@@ -1,9 +1,10 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { Input } from '@/components/Input';
 import { Text } from '@/components/Text';
+import { isBlank } from '@/domain/text';
 import { useSavedText } from '@/hooks/use-saved-text';
 
 import { getReplyTextVariant } from './reply-typography';
@@ -16,7 +17,11 @@ interface ReplyEditorProps {
 }
 
 export function ReplyEditor({ initialText, onChangeText }: ReplyEditorProps): ReactNode {
-  const { text, setText } = useSavedText(initialText, onChangeText);
+  const [textBeforeEditing] = useState(initialText);
+  // Leaving with the field cleared restores the reply instead of erasing it.
+  const { text, setText } = useSavedText(initialText, (editedText) =>
+    onChangeText(isBlank(editedText) ? textBeforeEditing : editedText),
+  );
 
   return (
     <View className="ml-5 gap-3">

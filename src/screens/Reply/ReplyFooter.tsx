@@ -20,8 +20,7 @@ interface ReplyFooterProps {
 }
 
 export function ReplyFooter({ reply, model }: ReplyFooterProps): ReactNode {
-  if (model.isEditing)
-    return <Button label="Done" icon="checkmark" onPress={() => model.setIsEditing(false)} />;
+  if (model.isEditing) return <Button label="Done" icon="checkmark" onPress={model.finishEditing} />;
 
   const hasVisibleReply = hasWrittenText(reply) && model.pendingCommand?.action !== 'write';
   return (

@@ -1,5 +1,4 @@
-import { useFocusEffect } from 'expo-router';
-import { type ReactNode, useCallback } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { ConfirmDeleteSheet } from '@/components/ConfirmDeleteSheet';
@@ -8,8 +7,8 @@ import { Screen } from '@/components/Screen';
 import { ScreenContent } from '@/components/ScreenContent';
 import { StackHeader } from '@/components/StackHeader';
 import { hasWrittenText, type Reply } from '@/domain/reply';
+import { useHomeRedirect } from '@/hooks/use-home-redirect';
 import { useRouteReply } from '@/hooks/use-replies';
-import { goHome } from '@/utils/navigation';
 
 import { InputBubbles } from './InputBubbles';
 import { PendingReply } from './PendingReply';
@@ -22,13 +21,7 @@ import { useResultScroll } from './use-result-scroll';
 
 export function ReplyScreen(): ReactNode {
   const reply = useRouteReply();
-  const isDeleted = reply === null;
-
-  useFocusEffect(
-    useCallback(() => {
-      if (isDeleted) goHome();
-    }, [isDeleted]),
-  );
+  useHomeRedirect(reply === null);
   return reply && <Conversation reply={reply} />;
 }
 
@@ -101,7 +94,7 @@ function ReplyResult({ reply, model }: { reply: Reply; model: ReplyViewModel }):
       reply={reply}
       isLatestResult={reply.pendingQuestion === null && model.errorCode === null}
       onUndo={model.undoLatestRevision}
-      onEdit={() => model.setIsEditing(true)}
+      onEdit={model.startEditing}
     />
   );
 }

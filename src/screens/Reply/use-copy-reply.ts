@@ -1,6 +1,7 @@
 import { notificationAsync } from 'expo-haptics';
 import { useState } from 'react';
 
+import { useReplyRequests } from '@/contexts/reply-requests-context';
 import { useServices } from '@/contexts/services-context';
 import { useShowToast } from '@/contexts/toast-context';
 import type { Reply } from '@/domain/reply';
@@ -18,6 +19,7 @@ interface CopyViewModel {
 export function useCopyReply(reply: Reply): CopyViewModel {
   const { clipboard } = useServices();
   const { recordCopy, deleteReply } = useReplyMutations();
+  const { clearRequest } = useReplyRequests();
   const showToast = useShowToast();
   const isDeletedAfterCopy = useSettings()?.retentionDays === 0;
   const [copiedText, setCopiedText] = useState<string | null>(null);
@@ -30,6 +32,7 @@ export function useCopyReply(reply: Reply): CopyViewModel {
       setHasCopyFailed(true);
       return;
     }
+    clearRequest(reply.id);
     setHasCopyFailed(false);
     setCopiedText(reply.replyText);
     void notificationAsync();

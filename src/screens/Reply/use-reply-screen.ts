@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { useReplyRequests } from '@/contexts/reply-requests-context';
 import type { Reply } from '@/domain/reply';
 import { type Clarification, createAnswerCommand } from '@/domain/reply-command';
 import { undoRevision } from '@/domain/reply-transitions';
-import { isBlank } from '@/domain/text';
 import { useIsOffline } from '@/hooks/use-is-offline';
 import { useReplyMutations } from '@/hooks/use-replies';
 import { useSendCommand } from '@/hooks/use-send-command';
@@ -15,7 +15,8 @@ export interface ReplyViewModel extends RequestStatus {
   canSendCommand: boolean;
   isEditing: boolean;
   isConfirmingDeletion: boolean;
-  setIsEditing(isEditing: boolean): void;
+  startEditing(): void;
+  finishEditing(): void;
   setIsConfirmingDeletion(isConfirming: boolean): void;
   answerQuestion(clarification: Clarification): void;
   reviseReply(instruction: string): void;
@@ -30,6 +31,7 @@ export interface ReplyViewModel extends RequestStatus {
 
 export function useReplyScreen(reply: Reply): ReplyViewModel {
   const { updateReply, deleteReply } = useReplyMutations();
+  const { clearRequest } = useReplyRequests();
   const sendCommand = useSendCommand(reply.id);
   const requestStatus = useRequestStatus(reply);
   const isOffline = useIsOffline();
@@ -45,18 +47,22 @@ export function useReplyScreen(reply: Reply): ReplyViewModel {
     canSendCommand: !isOffline && requestStatus.pendingCommand === null,
     isEditing,
     isConfirmingDeletion,
-    setIsEditing,
+    startEditing() {
+      clearRequest(reply.id);
+      setIsEditing(true);
+    },
+    finishEditing: () => setIsEditing(false),
     setIsConfirmingDeletion,
     answerQuestion: (clarification) => sendCommand(createAnswerCommand(reply, clarification)),
     reviseReply: (instruction) => sendCommand({ action: 'revise', instruction }),
     polishReply: () => sendCommand({ action: 'polish' }),
     saveAnswerInput: (answerInput) => saveFields({ answerInput }),
     saveInstructionInput: (instructionInput) => saveFields({ instructionInput }),
-    saveEditedText(replyText) {
-      // Leaving the screen with the field cleared must not erase the reply.
-      if (!isBlank(replyText)) saveFields({ replyText });
+    saveEditedText: (replyText) => saveFields({ replyText }),
+    undoLatestRevision() {
+      clearRequest(reply.id);
+      void updateReply(reply.id, undoRevision);
     },
-    undoLatestRevision: () => void updateReply(reply.id, undoRevision),
     openGist: () => router.navigate(`/gist/${reply.id}`),
     confirmDeletion() {
       setIsConfirmingDeletion(false);

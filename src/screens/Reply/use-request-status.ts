@@ -34,7 +34,8 @@ export function useRequestStatus(reply: Reply): RequestStatus {
 
   const handleFailure = useEffectEvent((command: ReplyCommand, errorCode: ApiErrorCode) => {
     if (errorCode === 'credit_exhausted') {
-      cancelRequest();
+      clearRequest(reply.id);
+      if (isInitialWrite(command)) returnToGist({});
       openPaywall();
     } else if (isInitialWrite(command)) {
       clearRequest(reply.id);

@@ -1,6 +1,6 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { ConfirmDeleteSheet } from '@/components/ConfirmDeleteSheet';
@@ -11,8 +11,12 @@ import { formatCount } from '@/utils/format';
 
 import { useRetentionSetting } from './use-retention-setting';
 
+const MIN_WIDTH_FOR_FULL_LABELS = 360;
+
 export function RetentionCard({ retentionDays }: { retentionDays: RetentionDays }): ReactNode {
   const { unconfirmedChange, selectRetention, confirmRetention, cancelChange } = useRetentionSetting();
+  const { width, fontScale } = useWindowDimensions();
+  const isAbbreviated = width / fontScale < MIN_WIDTH_FOR_FULL_LABELS;
 
   return (
     <Card className="gap-2.5 p-4">
@@ -24,21 +28,25 @@ export function RetentionCard({ retentionDays }: { retentionDays: RetentionDays 
       >
         {RETENTION_OPTIONS.map((days) => {
           const isSelected = days === retentionDays;
+          const label = days === 0 ? 'Off' : formatCount(days, 'day');
           return (
             <Touchable
               key={days}
               role="radio"
+              aria-label={label}
               aria-checked={isSelected}
               className="min-w-11 grow py-[3px]"
               onPress={() => selectRetention(days)}
             >
-              <View className={clsx('rounded-[11px] py-2.5', isSelected ? 'bg-accent' : 'bg-surface-raised')}>
+              <View
+                className={clsx('rounded-[11px] px-1 py-2.5', isSelected ? 'bg-accent' : 'bg-surface-raised')}
+              >
                 <Text
                   variant="caption"
                   color={isSelected ? 'on-fill' : 'muted'}
                   className="text-center font-semibold"
                 >
-                  {days === 0 ? 'Off' : formatCount(days, 'day')}
+                  {isAbbreviated && days > 0 ? `${days} d` : label}
                 </Text>
               </View>
             </Touchable>

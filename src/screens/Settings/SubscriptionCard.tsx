@@ -18,6 +18,7 @@ export function SubscriptionCard(): ReactNode {
         <IconBadge icon="flash" size={40} />
         <SettingLabel
           title="Subscription"
+          maxDetailLineCount={1}
           detail={account === null ? 'See the plans' : describeAccount(account)}
         />
         <Icon name="chevron-forward" color="muted" size={18} />

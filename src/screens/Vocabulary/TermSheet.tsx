@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { IconButton } from '@/components/IconButton';
+import { CloseButton } from '@/components/CloseButton';
 import { Input } from '@/components/Input';
 import { Notice } from '@/components/Notice';
 import { Sheet } from '@/components/Sheet';
@@ -49,15 +49,7 @@ export function TermSheet({ term, onClose }: TermSheetProps): ReactNode {
         <Text role="heading" variant="heading">
           {term ? 'Edit term' : 'Add a term'}
         </Text>
-        <IconButton
-          label="Close"
-          icon="close"
-          variant="neutral"
-          size={34}
-          iconSize={20}
-          className="-mr-1"
-          onPress={onClose}
-        />
+        <CloseButton className="-mr-1" onPress={onClose} />
       </View>
       <Text variant="caption" color="muted" className="font-semibold">
         Name or term

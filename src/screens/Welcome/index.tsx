@@ -14,7 +14,7 @@ import { ExampleConversation } from './ExampleConversation';
 import { useWelcomeScreen } from './use-welcome-screen';
 
 export function WelcomeScreen(): ReactNode {
-  const { notice, openPage, isDisabled, openAuthPage } = useWelcomeScreen();
+  const { notice, pendingAuthPage, isDisabled, openAuthPage } = useWelcomeScreen();
   const isCompactHeight = useIsCompactHeight();
 
   return (
@@ -25,14 +25,14 @@ export function WelcomeScreen(): ReactNode {
           {notice && <Notice {...notice} />}
           <Button
             label="Create account"
-            isBusy={openPage === 'sign-up'}
+            isBusy={pendingAuthPage === 'sign-up'}
             disabled={isDisabled}
             onPress={() => openAuthPage('sign-up')}
           />
           <Button
             label="Sign in"
             variant="secondary"
-            isBusy={openPage === 'sign-in'}
+            isBusy={pendingAuthPage === 'sign-in'}
             disabled={isDisabled}
             onPress={() => openAuthPage('sign-in')}
           />

@@ -18,7 +18,7 @@ const SESSION_END_NOTICES: Record<SessionEndReason, NoticeProps | null> = {
 
 interface WelcomeViewModel {
   notice: NoticeProps | null;
-  openPage: AuthPage | null;
+  pendingAuthPage: AuthPage | null;
   isDisabled: boolean;
   openAuthPage(page: AuthPage): Promise<void>;
 }
@@ -26,21 +26,21 @@ interface WelcomeViewModel {
 export function useWelcomeScreen(): WelcomeViewModel {
   const { startSession, endReason } = useSession();
   const isOffline = useIsOffline();
-  const [openPage, setOpenPage] = useState<AuthPage | null>(null);
+  const [pendingAuthPage, setPendingAuthPage] = useState<AuthPage | null>(null);
   const [notice, setNotice] = useState(endReason && SESSION_END_NOTICES[endReason]);
 
   async function openAuthPage(page: AuthPage): Promise<void> {
-    setOpenPage(page);
+    setPendingAuthPage(page);
     setNotice(null);
     try {
-      await startSession(page);
+      await startSession(page, () => setPendingAuthPage(null));
     } catch (error) {
       setNotice({ message: getSignInErrorMessage(error) });
     }
-    setOpenPage(null);
+    setPendingAuthPage(null);
   }
 
-  return { notice, openPage, isDisabled: isOffline || openPage !== null, openAuthPage };
+  return { notice, pendingAuthPage, isDisabled: isOffline || pendingAuthPage !== null, openAuthPage };
 }
 
 function getSignInErrorMessage(error: unknown): string {

@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
@@ -40,6 +41,9 @@ export function Dictation({ onTranscript }: { onTranscript(transcript: string): 
 }
 
 function DictationPanel({ model, isOffline }: { model: DictationViewModel; isOffline: boolean }): ReactNode {
+  // The screen's auto-lock would end the recording.
+  useKeepAwake('dictation', { suppressDeactivateWarnings: true });
+
   const { state, cancelDictation } = model;
   const retryButton = (
     <Button label="Record again" icon="mic" disabled={isOffline} onPress={model.startDictation} />

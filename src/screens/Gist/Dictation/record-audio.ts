@@ -25,12 +25,14 @@ export async function recordAudio(
   await recorder.startRecording();
 
   const deadline = performance.now() + MAX_RECORDING_MS;
+  const stopPromise = new Promise((resolve) => stopSignal.addEventListener('abort', resolve));
   let levelsDb: number[] = [];
   while (!stopSignal.aborted && performance.now() < deadline) {
     const levelDb = recorder.getLevelDb();
     if (levelDb !== undefined) levelsDb = [...levelsDb, levelDb];
     onProgress({ remainingMs: deadline - performance.now(), levelsDb });
-    await new Promise((resolve) => setTimeout(resolve, METERING_INTERVAL_MS));
+    // Android suspends timers in the background, so a stop must not wait for this one.
+    await Promise.race([stopPromise, new Promise((resolve) => setTimeout(resolve, METERING_INTERVAL_MS))]);
   }
 
   const audio = await recorder.stopRecording();
