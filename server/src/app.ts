@@ -7,7 +7,7 @@ import { rejectUnknownRoute, sendErrorResponse } from './middleware/error-handle
 import type { Guards } from './middleware/guards.js';
 import { limitRatePerAccount, limitRatePerIpAddress } from './middleware/rate-limits.js';
 import { logRequests } from './middleware/request-log.js';
-import { disableCaching, setSecurityHeaders } from './middleware/security-headers.js';
+import { setApiHeaders, setPageHeaders } from './middleware/security-headers.js';
 import { createAccountRouter, createEntitlementRouter } from './modules/account/account.routes.js';
 import { createAuthRouter } from './modules/auth/auth.routes.js';
 import { createReplyRouter } from './modules/reply/reply.routes.js';
@@ -33,9 +33,9 @@ export function createApp({ environment, services, logger }: AppDependencies): E
   app.set('trust proxy', environment.TRUSTED_PROXY_COUNT);
   app.set('etag', false);
 
-  app.use(setSecurityHeaders(environment.AUTH_REDIRECT_URIS));
+  app.use(['/auth', '/assets'], setPageHeaders(environment.AUTH_REDIRECT_URIS));
   app.use('/assets', express.static(PUBLIC_DIRECTORY, { maxAge: HOUR_MS }));
-  app.use(disableCaching);
+  app.use(setApiHeaders);
   app.get('/health', (_request, response) => response.sendStatus(200));
 
   app.use(logRequests(logger));

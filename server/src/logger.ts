@@ -7,7 +7,6 @@ type LogMessage =
   | 'Server started'
   | 'Server stopping'
   | 'Database purge failed'
-  | 'Generation finished'
   | 'Request completed'
   | 'Request cancelled'
   | `Request failed: ${ErrorCode}`;

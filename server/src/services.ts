@@ -38,7 +38,7 @@ export function createServices({ environment, database, providers, logger }: Ser
   return {
     account,
     auth: new AuthService(accountRepository, account, session, runTransaction),
-    reply: new ReplyService(providers.model, account, logger),
+    reply: new ReplyService(providers.model, account),
     session,
     transcription: new TranscriptionService(providers.transcriber),
   };

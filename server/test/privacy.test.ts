@@ -100,11 +100,8 @@ describe('the log of a Write', () => {
       requestId: response.headers['x-request-id'],
       userId,
     };
-    await waitUntil(() => logEntries.length > 1);
-    expect(logEntries).toEqual([
-      { ...fields, msg: 'Generation finished', inputTokens: 200, outputTokens: 40 },
-      { ...fields, msg: 'Request completed' },
-    ]);
+    await waitUntil(() => logEntries.length > 0);
+    expect(logEntries).toEqual([{ ...fields, msg: 'Request completed', inputTokens: 200, outputTokens: 40 }]);
   });
 });
 

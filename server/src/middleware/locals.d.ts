@@ -1,5 +1,6 @@
 import type { ErrorCode } from '../errors/error.schemas.js';
 import type { AuthorizationRequest } from '../modules/auth/auth.schemas.js';
+import type { TokenUsage } from '../providers/language-model.js';
 
 declare global {
   namespace Express {
@@ -14,6 +15,8 @@ declare global {
       authorization: AuthorizationRequest;
       /** Set by `setErrorStatus`, for the request's log line. */
       errorCode?: ErrorCode;
+      /** Set by `POST /reply`, for the request's log line. */
+      tokenUsage?: TokenUsage;
     }
   }
 }

@@ -6,7 +6,7 @@ import { MINUTE_MS } from '../utils/time.js';
 /** Counts in memory, and fails with `rate_limited` and a Retry-After header. */
 export function createRateLimiter(options: Partial<Options>): RequestHandler {
   return rateLimit({
-    standardHeaders: true,
+    standardHeaders: 'draft-7',
     legacyHeaders: false,
     // The library's validation prints header values to the console, outside the log allowlist.
     validate: false,

@@ -9,8 +9,8 @@ export function logRequests(logger: Logger): RequestHandler {
     response.set('X-Request-Id', response.locals.requestId);
 
     response.on('close', () => {
-      const { requestId, userId, errorCode } = response.locals;
-      const fields = { requestId, userId };
+      const { requestId, userId, errorCode, tokenUsage } = response.locals;
+      const fields = { requestId, userId, ...tokenUsage };
 
       if (!response.writableFinished) {
         logger.writeEntry('info', 'Request cancelled', fields);

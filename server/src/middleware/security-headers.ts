@@ -1,7 +1,7 @@
 import type { RequestHandler } from 'express';
 import helmet from 'helmet';
 
-export function setSecurityHeaders(redirectUris: string[]): RequestHandler {
+export function setPageHeaders(redirectUris: string[]): RequestHandler {
   return helmet({
     contentSecurityPolicy: {
       // The defaults include upgrade-insecure-requests, which breaks a form POST on a plain HTTP origin.
@@ -20,8 +20,9 @@ export function setSecurityHeaders(redirectUris: string[]): RequestHandler {
   });
 }
 
-export const disableCaching: RequestHandler = (_request, response, next) => {
-  response.set('Cache-Control', 'no-store');
+/** Only the app reads the JSON responses, so they need none of the other browser policies. */
+export const setApiHeaders: RequestHandler = (_request, response, next) => {
+  response.set({ 'Cache-Control': 'no-store', 'X-Content-Type-Options': 'nosniff' });
   next();
 };
 

@@ -28,7 +28,7 @@ const SELECT_ACCOUNT = `
 export class AccountRepository {
   // Statements that every POST /reply runs are prepared once.
   private readonly selectByUserId: Statement<[string], AccountRow>;
-  private readonly decrementCredit: Statement<[string], Pick<AccountRow, 'creditRemaining'>>;
+  private readonly decrementCredit: Statement<[string, string], Pick<AccountRow, 'creditRemaining'>>;
 
   constructor(private readonly database: Database) {
     this.selectByUserId = database.prepare(`${SELECT_ACCOUNT} WHERE user_id = ?`);
@@ -36,6 +36,7 @@ export class AccountRepository {
     this.decrementCredit = database.prepare(`
       UPDATE accounts SET credit_remaining = credit_remaining - 1
       WHERE user_id = ? AND credit_remaining > 0
+        AND (entitlement_expires_at IS NULL OR entitlement_expires_at <= ?)
       RETURNING credit_remaining AS creditRemaining`);
   }
 
@@ -62,10 +63,10 @@ export class AccountRepository {
     return this.database.prepare(sql).run(emailHash).changes === 1;
   }
 
-  /** Returns the remaining credit, or `undefined` when there was none to debit. */
-  debitCredit(userId: string): number | undefined {
+  /** Returns the remaining credit, or `undefined` when there is none or the entitlement is active at `now`. */
+  debitCredit(userId: string, now: string): number | undefined {
     // all() steps the statement through its commit, so a failed commit throws; get() stops at the first row.
-    return this.decrementCredit.all(userId)[0]?.creditRemaining;
+    return this.decrementCredit.all(userId, now)[0]?.creditRemaining;
   }
 
   updateCredentials(userId: string, hashes: CredentialHashes): void {

@@ -53,19 +53,18 @@ export class AccountService {
     };
   }
 
-  requireCreditOrEntitlement(userId: string): void {
-    const { creditRemaining, entitlement } = this.getAccount(userId);
-    if (creditRemaining === 0 && !entitlement.active) throw createCreditExhaustedError();
+  requireCreditOrEntitlement(userId: string): Account {
+    const account = this.getAccount(userId);
+    if (account.creditRemaining === 0 && !account.entitlement.active) {
+      throw new ApiError('credit_exhausted', 'creditRemaining is 0 and no entitlement is active.');
+    }
+    return account;
   }
 
   /** Debits one credit unless the entitlement is active, and returns the remaining credit. */
   chargeForReply(userId: string): number {
-    const account = this.getAccount(userId);
-    if (account.entitlement.active) return account.creditRemaining;
-
-    const creditRemaining = this.accounts.debitCredit(userId);
-    if (creditRemaining === undefined) throw createCreditExhaustedError();
-    return creditRemaining;
+    const creditAfterDebit = this.accounts.debitCredit(userId, getTimestamp());
+    return creditAfterDebit ?? this.requireCreditOrEntitlement(userId).creditRemaining;
   }
 
   setEntitlement(userId: string, { period, expiresAt }: EntitlementUpdate): void {
@@ -98,8 +97,4 @@ function getEntitlement({
 }: AccountRow): Entitlement {
   const active = expiresAt !== null && expiresAt > getTimestamp();
   return active ? { active, period, expiresAt } : { active, period: null, expiresAt: null };
-}
-
-function createCreditExhaustedError(): ApiError {
-  return new ApiError('credit_exhausted', 'creditRemaining is 0 and no entitlement is active.');
 }

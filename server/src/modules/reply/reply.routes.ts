@@ -12,7 +12,15 @@ export function createReplyRouter(replyService: ReplyService, guards: Guards): R
 
   router.post('/reply', ...middleware, async (request, response) => {
     const replyRequest = parseRequestData(replyRequestSchema, request.body);
-    response.json(await replyService.createReply(replyRequest, response.locals));
+    const { locals } = response;
+    const replyResponse = await replyService.createReply(replyRequest, {
+      userId: locals.userId,
+      signal: locals.signal,
+      recordUsage: (usage) => {
+        locals.tokenUsage = usage;
+      },
+    });
+    response.json(replyResponse);
   });
 
   return router;

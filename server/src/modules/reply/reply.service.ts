@@ -1,30 +1,28 @@
 import { ApiError } from '../../errors/api-error.js';
-import type { Logger } from '../../logger.js';
-import type { LanguageModel } from '../../providers/language-model.js';
+import type { LanguageModel, TokenUsage } from '../../providers/language-model.js';
 import type { AccountService } from '../account/account.service.js';
 import { generateFaithfulOutput } from './faithfulness/index.js';
 import { getLanguageName } from './language-name.js';
 import type { ReplyRequest, ReplyResponse } from './reply.schemas.js';
 
 interface RequestContext {
-  requestId: string;
   userId: string;
   signal: AbortSignal;
+  recordUsage: (usage: TokenUsage) => void;
 }
 
 export class ReplyService {
   constructor(
     private readonly model: LanguageModel,
     private readonly accountService: AccountService,
-    private readonly logger: Logger,
   ) {}
 
   async createReply(request: ReplyRequest, context: RequestContext): Promise<ReplyResponse> {
-    const { requestId, userId, signal } = context;
+    const { userId, signal, recordUsage } = context;
     this.accountService.requireCreditOrEntitlement(userId);
 
     const { output, attemptCount, usage } = await generateFaithfulOutput(this.model, request, signal);
-    this.logger.writeEntry('info', 'Generation finished', { requestId, userId, ...usage });
+    recordUsage(usage);
     signal.throwIfAborted();
 
     if (!output) {
