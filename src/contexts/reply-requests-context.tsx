@@ -5,7 +5,7 @@ import type { ReplyCommand } from '@/domain/reply-command';
 
 import { useRequiredContext } from './use-required-context';
 
-export type RequestState =
+type RequestState =
   | { status: 'pending'; command: ReplyCommand }
   | { status: 'failed'; command: ReplyCommand; errorCode: ApiErrorCode };
 

@@ -5,7 +5,7 @@ import { useRequiredContext } from './use-required-context';
 
 const TOAST_DURATION_MS = 3000;
 
-export interface ToastMessage {
+interface ToastMessage {
   text: string;
   severity: 'success' | 'error';
 }

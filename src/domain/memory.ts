@@ -1,6 +1,6 @@
 import type { Reply, Tone } from './reply';
 
-export interface MemoryNumbers {
+interface MemoryNumbers {
   avgLengthChange: number;
   shorterRequestRate: number;
   formalityShift: number;

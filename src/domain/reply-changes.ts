@@ -10,7 +10,7 @@ const WORD_PATTERN = /(?:[\u3001-\u9FFF\uFF00-\uFFEF]|[^\s\u3001-\u9FFF\uFF00-\u
 // The diff takes time quadratic in the edit count. Past this count, no word is marked.
 const MAX_EDIT_COUNT = 600;
 
-export interface TextSegment {
+interface TextSegment {
   text: string;
   isChanged: boolean;
 }

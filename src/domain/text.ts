@@ -11,7 +11,7 @@ const TRAILING_HIGH_SURROGATE_PATTERN = /[\uD800-\uDBFF]$/;
 const TRAILING_NON_SPACE_PATTERN = /\S$/;
 const LEADING_WORD_PATTERN = /^[^\s.,;:!?)]/;
 
-export interface ImportedText {
+interface ImportedText {
   text: string;
   isTruncated: boolean;
 }

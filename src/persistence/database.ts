@@ -2,7 +2,7 @@ import { Mutex } from 'async-mutex';
 
 import { MIGRATIONS } from './migrations';
 
-export type SqlValue = string | number | boolean | null;
+type SqlValue = string | number | boolean | null;
 
 /** The subset of expo-sqlite's `SQLiteDatabase` that the app uses. */
 export interface SqlConnection {

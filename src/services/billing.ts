@@ -1,7 +1,7 @@
 import { type Entitlement, NO_ENTITLEMENT } from '@/domain/account';
 import type { Product } from '@/domain/products';
 
-export type PurchaseResult = 'purchased' | 'cancelled';
+type PurchaseResult = 'purchased' | 'cancelled';
 
 export interface Billing {
   getProducts(): Promise<Product[]>;

@@ -63,7 +63,7 @@ function CaptureForm({ storedReply }: { storedReply: Reply | null }): ReactNode 
             icon="image-outline"
             variant="secondary"
             size="medium"
-            className="grow"
+            className="shrink grow"
             disabled={model.screenshot?.status === 'reading'}
             onPress={model.addScreenshot}
           />

@@ -28,7 +28,7 @@ export function HomeScreen(): ReactNode {
         ListEmptyComponent={summaries === undefined ? ReplyListSkeleton : NoReplies}
         ListHeaderComponent={
           <>
-            <View className="flex-row gap-3">
+            <View className="flex-row flex-wrap gap-3">
               <StartCard
                 labelLines={['Reply to', 'a message']}
                 icon="chatbubble-ellipses"

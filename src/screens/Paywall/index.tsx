@@ -11,7 +11,7 @@ import { Screen } from '@/components/Screen';
 import { ScreenContent } from '@/components/ScreenContent';
 import { Text } from '@/components/Text';
 import { type AccountStatus, useAccount } from '@/hooks/use-account';
-import { useIsCompactHeight } from '@/styles/use-is-compact-height';
+import { useIsCompactHeight } from '@/styles/use-compact-layout';
 import { formatCount, formatDate, formatPeriod } from '@/utils/format';
 import { goBack } from '@/utils/navigation';
 

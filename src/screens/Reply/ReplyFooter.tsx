@@ -6,7 +6,7 @@ import { Button } from '@/components/Button';
 import { Notice } from '@/components/Notice';
 import { hasWrittenText, type Reply } from '@/domain/reply';
 import { countCharacters, MAX_REPLY_LENGTH } from '@/domain/text';
-import { useIsCompactHeight } from '@/styles/use-is-compact-height';
+import { useIsCompactHeight } from '@/styles/use-compact-layout';
 import { formatNumber } from '@/utils/format';
 
 import { Composer } from './Composer';

@@ -1,22 +1,20 @@
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { ConfirmDeleteSheet } from '@/components/ConfirmDeleteSheet';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { RETENTION_OPTIONS, type RetentionDays } from '@/domain/settings';
+import { useIsCompactWidth } from '@/styles/use-compact-layout';
 import { formatCount } from '@/utils/format';
 
 import { useRetentionSetting } from './use-retention-setting';
 
-const MIN_WIDTH_FOR_FULL_LABELS = 360;
-
 export function RetentionCard({ retentionDays }: { retentionDays: RetentionDays }): ReactNode {
   const { unconfirmedChange, selectRetention, confirmRetention, cancelChange } = useRetentionSetting();
-  const { width, fontScale } = useWindowDimensions();
-  const isAbbreviated = width / fontScale < MIN_WIDTH_FOR_FULL_LABELS;
+  const isCompactWidth = useIsCompactWidth();
 
   return (
     <Card className="gap-2.5 p-4">
@@ -46,7 +44,7 @@ export function RetentionCard({ retentionDays }: { retentionDays: RetentionDays 
                   color={isSelected ? 'on-fill' : 'muted'}
                   className="text-center font-semibold"
                 >
-                  {isAbbreviated && days > 0 ? `${days} d` : label}
+                  {isCompactWidth && days > 0 ? `${days} d` : label}
                 </Text>
               </View>
             </Touchable>

@@ -5,6 +5,7 @@ import { Icon } from '@/components/Icon';
 import { IconBadge } from '@/components/IconBadge';
 import { Touchable } from '@/components/Touchable';
 import { type AccountStatus, useAccount } from '@/hooks/use-account';
+import { useIsCompactWidth } from '@/styles/use-compact-layout';
 import { formatCount, formatPeriod } from '@/utils/format';
 import { openPaywall } from '@/utils/navigation';
 
@@ -12,10 +13,12 @@ import { SettingLabel } from './SettingLabel';
 
 export function SubscriptionCard(): ReactNode {
   const account = useAccount();
+  const isCompactWidth = useIsCompactWidth();
+
   return (
     <Card>
       <Touchable className="flex-row items-center gap-3 px-4 py-3" onPress={openPaywall}>
-        <IconBadge icon="flash" size={40} />
+        {!isCompactWidth && <IconBadge icon="flash" size={40} />}
         <SettingLabel
           title="Subscription"
           maxDetailLineCount={1}

@@ -8,7 +8,7 @@ import { OfflineBanner } from '@/components/OfflineBanner';
 import { Screen } from '@/components/Screen';
 import { ScreenContent } from '@/components/ScreenContent';
 import { Text } from '@/components/Text';
-import { useIsCompactHeight } from '@/styles/use-is-compact-height';
+import { useIsCompactHeight } from '@/styles/use-compact-layout';
 
 import { ExampleConversation } from './ExampleConversation';
 import { useWelcomeScreen } from './use-welcome-screen';

@@ -12,7 +12,7 @@ import { recordAudio, type RecordingProgress } from './record-audio';
 
 const RECORDER_ERROR_MESSAGE = 'The microphone isn’t available. Another app may be using it.';
 
-export type DictationState =
+type DictationState =
   | { phase: 'closed' | 'consent' | 'permissionDenied' | 'transcribing' | 'noSpeech' }
   | { phase: 'recording'; progress: RecordingProgress }
   | { phase: 'failed'; message: string };
