@@ -15,6 +15,7 @@ async function connectClient(handleRequest, timeoutMs) {
 const createResponder = (status, body) => (_, response) => response.writeHead(status).end(body);
 
 afterEach(() => {
+  jest.restoreAllMocks();
   server.closeAllConnections();
   server.close();
 });
@@ -52,6 +53,19 @@ describe('createApiClient', () => {
     const client = await connectClient((request) => request.socket.destroy());
 
     await expect(client.getAccount('token-1')).rejects.toMatchObject({ code: 'unreachable' });
+  });
+
+  it.each([
+    ['a connection reset', (request) => request.socket.destroy(), 'timeout'],
+    ['an API error', createResponder(402, '{"error":{"code":"credit_exhausted"}}'), 'credit_exhausted'],
+  ])('maps %s that is delivered after the deadline', async (_, handleRequest, expectedCode) => {
+    const clock = jest.spyOn(performance, 'now').mockReturnValue(0);
+    const client = await connectClient((request, response) => {
+      clock.mockReturnValue(31_000);
+      handleRequest(request, response);
+    });
+
+    await expect(client.getAccount('token-1')).rejects.toMatchObject({ code: expectedCode });
   });
 
   it('maps a missing response to timeout', async () => {

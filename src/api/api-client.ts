@@ -39,8 +39,7 @@ export function createApiClient(baseUrl: string, timeoutMs: number = REQUEST_TIM
     const headers = token === undefined ? {} : { Authorization: `Bearer ${token}` };
     const deadline = performance.now() + timeoutMs;
     const response = await http.request<Body>({ ...config, headers }).catch((error: unknown) => {
-      // React Native on Android can report its own timeout as a network error.
-      throw performance.now() >= deadline ? new ApiError('timeout') : convertAxiosError(error);
+      throw convertAxiosError(error, deadline);
     });
     if (!isApiResponse(response)) throw new ApiError('unreachable');
     return response.data;

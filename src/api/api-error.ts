@@ -29,9 +29,13 @@ export class ApiError extends Error {
   }
 }
 
-export function convertAxiosError(error: unknown): ApiError {
+/** `deadline` is the `performance.now()` value at which the request times out. */
+export function convertAxiosError(error: unknown, deadline: number): ApiError {
   if (!isAxiosError<Partial<ErrorResponse> | null>(error)) return new ApiError('internal_error');
-  if (error.code === AxiosError.ETIMEDOUT) return new ApiError('timeout');
+
+  // React Native on Android can report its own timeout as a network error.
+  const isUnansweredAtDeadline = error.response === undefined && performance.now() >= deadline;
+  if (error.code === AxiosError.ETIMEDOUT || isUnansweredAtDeadline) return new ApiError('timeout');
 
   // A response without the API's error body comes from a proxy, so even its 401 must not end the session.
   const code = error.response?.data?.error?.code;
