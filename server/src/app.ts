@@ -7,7 +7,7 @@ import { rejectUnknownRoute, sendErrorResponse } from './middleware/error-handle
 import type { Guards } from './middleware/guards.js';
 import { limitRatePerAccount, limitRatePerIpAddress } from './middleware/rate-limits.js';
 import { logRequests } from './middleware/request-log.js';
-import { setApiHeaders, setPageHeaders } from './middleware/security-headers.js';
+import { setCommonHeaders, setPageHeaders } from './middleware/security-headers.js';
 import { createAccountRouter, createEntitlementRouter } from './modules/account/account.routes.js';
 import { createAuthRouter } from './modules/auth/auth.routes.js';
 import { createReplyRouter } from './modules/reply/reply.routes.js';
@@ -35,7 +35,7 @@ export function createApp({ environment, services, logger }: AppDependencies): E
 
   app.use(['/auth', '/assets'], setPageHeaders(environment.AUTH_REDIRECT_URIS));
   app.use('/assets', express.static(PUBLIC_DIRECTORY, { maxAge: HOUR_MS }));
-  app.use(setApiHeaders);
+  app.use(setCommonHeaders);
   app.get('/health', (_request, response) => response.sendStatus(200));
 
   app.use(logRequests(logger));

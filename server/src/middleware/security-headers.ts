@@ -20,8 +20,8 @@ export function setPageHeaders(redirectUris: string[]): RequestHandler {
   });
 }
 
-/** Only the app reads the JSON responses, so they need none of the other browser policies. */
-export const setApiHeaders: RequestHandler = (_request, response, next) => {
+/** For pages and JSON alike. Only the app reads the JSON, so it needs none of `setPageHeaders`. */
+export const setCommonHeaders: RequestHandler = (_request, response, next) => {
   response.set({ 'Cache-Control': 'no-store', 'X-Content-Type-Options': 'nosniff' });
   next();
 };
